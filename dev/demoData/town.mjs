@@ -7,7 +7,7 @@ export const TOWN_CENTER = {lat: 25.2, lng: 55.3};
 export const GRID_ROTATION_DEGREES = -24;
 export const BLOCK_SIZE_M = 100;
 export const CREEK_WIDTH_M = 110;
-export const LAGOON = {x: -600, y: 2500, radiusM: 260};
+export const LAGOON = {x: -500, y: 2750, radiusM: 260};
 
 export const METRES_PER_LAT_DEGREE = 111195;
 export const METRES_PER_LNG_DEGREE =
@@ -109,11 +109,26 @@ export function isInPark({x, y}) {
   );
 }
 
+function rotateVector({x, y}, degrees) {
+  const radians = (degrees * Math.PI) / 180;
+  return {
+    x: x * Math.cos(radians) - y * Math.sin(radians),
+    y: x * Math.sin(radians) + y * Math.cos(radians),
+  };
+}
+
+export function convertPointToGrid({lat, lng}) {
+  const eastM = (lng - TOWN_CENTER.lng) * METRES_PER_LNG_DEGREE;
+  const southM = (TOWN_CENTER.lat - lat) * METRES_PER_LAT_DEGREE;
+  return rotateVector({x: eastM, y: southM}, -GRID_ROTATION_DEGREES);
+}
+
 /** Converts grid coordinates to `{lat, lng}` with six decimals. */
-export function convertGridToPoint({x, y}) {
-  const radians = (GRID_ROTATION_DEGREES * Math.PI) / 180;
-  const eastM = x * Math.cos(radians) - y * Math.sin(radians);
-  const southM = x * Math.sin(radians) + y * Math.cos(radians);
+export function convertGridToPoint(gridPosition) {
+  const {x: eastM, y: southM} = rotateVector(
+    gridPosition,
+    GRID_ROTATION_DEGREES,
+  );
   return {
     lat: Number((TOWN_CENTER.lat - southM / METRES_PER_LAT_DEGREE).toFixed(6)),
     lng: Number((TOWN_CENTER.lng + eastM / METRES_PER_LNG_DEGREE).toFixed(6)),
