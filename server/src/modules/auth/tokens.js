@@ -1,0 +1,12 @@
+import {hash, randomBytes} from 'node:crypto';
+
+const TOKEN_BYTE_COUNT = 32;
+
+export function generateToken() {
+  return randomBytes(TOKEN_BYTE_COUNT).toString('base64url');
+}
+
+/** Returns the stored form of a session token or API key. */
+export function hashToken(token) {
+  return hash('sha256', token);
+}

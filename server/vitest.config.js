@@ -1,0 +1,11 @@
+import {defineConfig} from 'vitest/config';
+
+export default defineConfig({
+  test: {
+    include: ['test/**/*.test.js'],
+    globalSetup: 'test/support/globalSetup.js',
+    testTimeout: 30000,
+    hookTimeout: 60000,
+    expect: {poll: {timeout: 15000}},
+  },
+});
