@@ -3,8 +3,8 @@ info:
   title: Trapline API
   version: 1.0.0
   description: |
-    One record is a bare object and a list is `{items, nextCursor}`. A role that
-    may not call a route gets 403, and a record outside the caller's scope gets 404.
+    One record is a bare object and a list is `{items, nextCursor}`. A role that is not
+    in an operation's `x-roles` gets 403, and a record outside the caller's scope gets 404.
 
     The client creates the UUID of each job, photo, ticket, invoice and inspection.
     Creation answers 201. The same author and body again answer 200 with the stored
@@ -63,6 +63,7 @@ paths:
   /auth/logout:
     post:
       operationId: signOut
+      x-roles: [driver, assistant, operator, inspector]
       summary: Revoke the caller's session token
       responses:
         '204': {description: The token is revoked.}
@@ -70,6 +71,7 @@ paths:
   /auth/me:
     get:
       operationId: getCurrentUser
+      x-roles: [driver, assistant, operator, inspector]
       summary: Get the caller's user record
       responses:
         '200':
@@ -82,11 +84,13 @@ paths:
   /requests:
     get:
       operationId: listRequests
+      x-roles: [driver, assistant, inspector]
       summary: List service requests, latest `scheduledAt` first
       description: A crew sees its driver's requests. An inspector sees all.
       parameters:
         - name: status
           in: query
+          allowReserved: true
           explode: false
           schema:
             type: array
@@ -114,13 +118,15 @@ paths:
       - $ref: '#/components/parameters/Id'
     get:
       operationId: getRequest
-      summary: Get a service request (crew, inspector)
+      x-roles: [driver, assistant, inspector]
+      summary: Get a service request
       responses:
         '200': {$ref: '#/components/responses/ServiceRequest'}
         default: {$ref: '#/components/responses/Error'}
     patch:
       operationId: startRequest
-      summary: Start a request (crew)
+      x-roles: [driver, assistant]
+      summary: Start a request
       description: A request that has already been started is returned unchanged. A cancelled one answers 409.
       requestBody:
         required: true
@@ -141,7 +147,8 @@ paths:
       - $ref: '#/components/parameters/Id'
     get:
       operationId: getServiceRecord
-      summary: Get the service record of a request (crew, inspector)
+      x-roles: [driver, assistant, inspector]
+      summary: Get the service record of a request
       responses:
         '200': {$ref: '#/components/responses/Document'}
         default: {$ref: '#/components/responses/Error'}
@@ -149,7 +156,8 @@ paths:
   /trap-jobs:
     get:
       operationId: listTankerLoad
-      summary: List the cleaned jobs on the crew's tanker that are on no ticket (crew)
+      x-roles: [driver, assistant]
+      summary: List the cleaned jobs on the crew's tanker that are on no ticket
       description: Includes the jobs of earlier shifts. The list is empty for a crew with no tanker.
       parameters:
         - $ref: '#/components/parameters/Cursor'
@@ -170,7 +178,8 @@ paths:
         default: {$ref: '#/components/responses/Error'}
     post:
       operationId: createTrapJob
-      summary: Record a cleaned or skipped trap (crew)
+      x-roles: [driver, assistant]
+      summary: Record a cleaned or skipped trap
       description: The server keeps a copy of a well-formed job that it refuses.
       requestBody:
         required: true
@@ -186,7 +195,8 @@ paths:
       - $ref: '#/components/parameters/Id'
     post:
       operationId: correctTrapJob
-      summary: Correct the volume of a job that is on no ticket (crew)
+      x-roles: [driver, assistant]
+      summary: Correct the volume of a job that is on no ticket
       requestBody:
         required: true
         content:
@@ -205,7 +215,8 @@ paths:
   /photos:
     post:
       operationId: uploadPhoto
-      summary: Upload a photo that the caller's job or inspection declared (crew, inspector)
+      x-roles: [driver, assistant, inspector]
+      summary: Upload a photo that the caller's job or inspection declared
       requestBody:
         required: true
         content:
@@ -244,7 +255,8 @@ paths:
   /plants:
     get:
       operationId: listPlants
-      summary: List the plants that take discharges (crew)
+      x-roles: [driver, assistant]
+      summary: List the plants that take discharges
       responses:
         '200':
           description: All plants, by name.
@@ -263,22 +275,29 @@ paths:
   /tickets:
     get:
       operationId: listTickets
-      summary: List discharge tickets, oldest first (crew, operator)
+      x-roles: [driver, assistant, operator]
+      summary: List discharge tickets, oldest first
       description: |
         A crew sees its driver's tickets and those of its current tanker. An operator
         sees the tickets of their plant. `plate`, `number` and `nfcTagId` ignore case,
         accents, separators and digit script.
       parameters:
-        - {name: plate, in: query, schema: {$ref: '#/components/schemas/Name'}}
-        - {name: number, in: query, schema: {$ref: '#/components/schemas/Name'}}
-        - {
-            name: nfcTagId,
-            in: query,
-            schema: {$ref: '#/components/schemas/Name'},
-          }
+        - name: plate
+          in: query
+          allowReserved: true
+          schema: {$ref: '#/components/schemas/Name'}
+        - name: number
+          in: query
+          allowReserved: true
+          schema: {$ref: '#/components/schemas/Name'}
+        - name: nfcTagId
+          in: query
+          allowReserved: true
+          schema: {$ref: '#/components/schemas/Name'}
         - {name: tankerId, in: query, schema: {$ref: '#/components/schemas/Id'}}
         - name: status
           in: query
+          allowReserved: true
           explode: false
           schema:
             type: array
@@ -303,7 +322,8 @@ paths:
         default: {$ref: '#/components/responses/Error'}
     post:
       operationId: createTicket
-      summary: Submit jobs on the crew's tanker for discharge (crew)
+      x-roles: [driver, assistant]
+      summary: Submit jobs on the crew's tanker for discharge
       requestBody:
         required: true
         content:
@@ -330,7 +350,8 @@ paths:
       - $ref: '#/components/parameters/Id'
     get:
       operationId: getTicket
-      summary: Get a ticket with its jobs (crew, operator)
+      x-roles: [driver, assistant, operator]
+      summary: Get a ticket with its jobs
       responses:
         '200': {$ref: '#/components/responses/TicketDetail'}
         default: {$ref: '#/components/responses/Error'}
@@ -339,7 +360,8 @@ paths:
       - $ref: '#/components/parameters/Id'
     post:
       operationId: approveTicket
-      summary: Approve a pending ticket (operator)
+      x-roles: [operator]
+      summary: Approve a pending ticket
       requestBody: {$ref: '#/components/requestBodies/Measurement'}
       responses:
         '200': {$ref: '#/components/responses/TicketDetail'}
@@ -349,7 +371,8 @@ paths:
       - $ref: '#/components/parameters/Id'
     post:
       operationId: rejectTicket
-      summary: Reject a pending or approved ticket and release its jobs (operator)
+      x-roles: [operator]
+      summary: Reject a pending or approved ticket and release its jobs
       requestBody: {$ref: '#/components/requestBodies/Reason'}
       responses:
         '200': {$ref: '#/components/responses/TicketDetail'}
@@ -359,7 +382,8 @@ paths:
       - $ref: '#/components/parameters/Id'
     post:
       operationId: dischargeTicket
-      summary: Mark an approved ticket as discharged (operator)
+      x-roles: [operator]
+      summary: Mark an approved ticket as discharged
       responses:
         '200': {$ref: '#/components/responses/TicketDetail'}
         default: {$ref: '#/components/responses/Error'}
@@ -368,7 +392,8 @@ paths:
       - $ref: '#/components/parameters/Id'
     post:
       operationId: correctTicket
-      summary: Correct the measurement of an approved or discharged ticket that has no issued invoice (operator)
+      x-roles: [operator]
+      summary: Correct the measurement of an approved or discharged ticket that has no issued invoice
       requestBody: {$ref: '#/components/requestBodies/Measurement'}
       responses:
         '200': {$ref: '#/components/responses/TicketDetail'}
@@ -378,7 +403,8 @@ paths:
       - $ref: '#/components/parameters/Id'
     get:
       operationId: getTicketCharge
-      summary: Calculate the charge of an approved or discharged ticket (operator)
+      x-roles: [operator]
+      summary: Calculate the charge of an approved or discharged ticket
       responses:
         '200':
           description: The charge.
@@ -391,7 +417,8 @@ paths:
       - $ref: '#/components/parameters/Id'
     get:
       operationId: getTicketManifest
-      summary: Get the waste manifest of a ticket (crew, operator)
+      x-roles: [driver, assistant, operator]
+      summary: Get the waste manifest of a ticket
       responses:
         '200': {$ref: '#/components/responses/Document'}
         default: {$ref: '#/components/responses/Error'}
@@ -399,10 +426,12 @@ paths:
   /tariffs:
     get:
       operationId: listTariffs
-      summary: List the tariff in force for each grade (operator)
+      x-roles: [operator]
+      summary: List the tariff in force for each grade
       parameters:
         - name: at
           in: query
+          allowReserved: true
           description: Defaults to the current time.
           schema: {$ref: '#/components/schemas/Timestamp'}
       responses:
@@ -423,7 +452,8 @@ paths:
   /invoices:
     get:
       operationId: listInvoices
-      summary: List the plant's invoices of one day, latest first (operator)
+      x-roles: [operator]
+      summary: List the plant's invoices of one day, latest first
       parameters:
         - name: date
           in: query
@@ -440,7 +470,8 @@ paths:
         default: {$ref: '#/components/responses/Error'}
     post:
       operationId: issueInvoice
-      summary: Issue the invoice of an approved or discharged ticket (operator)
+      x-roles: [operator]
+      summary: Issue the invoice of an approved or discharged ticket
       requestBody:
         required: true
         content:
@@ -462,7 +493,8 @@ paths:
       - $ref: '#/components/parameters/Id'
     get:
       operationId: getInvoice
-      summary: Get an invoice (operator)
+      x-roles: [operator]
+      summary: Get an invoice
       responses:
         '200': {$ref: '#/components/responses/Invoice'}
         default: {$ref: '#/components/responses/Error'}
@@ -471,7 +503,8 @@ paths:
       - $ref: '#/components/parameters/Id'
     post:
       operationId: voidInvoice
-      summary: Void an issued invoice (operator)
+      x-roles: [operator]
+      summary: Void an issued invoice
       requestBody: {$ref: '#/components/requestBodies/Reason'}
       responses:
         '200': {$ref: '#/components/responses/Invoice'}
@@ -481,7 +514,8 @@ paths:
       - $ref: '#/components/parameters/Id'
     get:
       operationId: getInvoiceDocument
-      summary: Get an invoice as a PDF (operator)
+      x-roles: [operator]
+      summary: Get an invoice as a PDF
       responses:
         '200': {$ref: '#/components/responses/Document'}
         default: {$ref: '#/components/responses/Error'}
@@ -489,7 +523,8 @@ paths:
   /push-messages:
     get:
       operationId: pollPushMessages
-      summary: Wait for status changes of the crew's tickets (crew)
+      x-roles: [driver, assistant]
+      summary: Wait for status changes of the crew's tickets
       description: |
         Without `cursor` the call returns at once, with no items and the current cursor.
         With one it returns when a later message exists, or with no items after 25 seconds.
@@ -513,7 +548,8 @@ paths:
   /entities:
     get:
       operationId: listEntities
-      summary: List entities for the offline cache (inspector)
+      x-roles: [inspector]
+      summary: List entities for the offline cache
       parameters:
         - $ref: '#/components/parameters/UpdatedSince'
         - $ref: '#/components/parameters/Cursor'
@@ -536,7 +572,8 @@ paths:
   /traps:
     get:
       operationId: listTraps
-      summary: List traps for the offline cache (inspector)
+      x-roles: [inspector]
+      summary: List traps for the offline cache
       parameters:
         - $ref: '#/components/parameters/UpdatedSince'
         - $ref: '#/components/parameters/Cursor'
@@ -560,7 +597,8 @@ paths:
   /inspections:
     get:
       operationId: listInspections
-      summary: List inspections, latest `inspectedAt` first (inspector)
+      x-roles: [inspector]
+      summary: List inspections, latest `inspectedAt` first
       parameters:
         - $ref: '#/components/parameters/EntityId'
         - {
@@ -586,7 +624,8 @@ paths:
         default: {$ref: '#/components/responses/Error'}
     post:
       operationId: createInspection
-      summary: Submit an inspection report (inspector)
+      x-roles: [inspector]
+      summary: Submit an inspection report
       requestBody:
         required: true
         content:
@@ -601,7 +640,8 @@ paths:
       - $ref: '#/components/parameters/Id'
     get:
       operationId: getInspection
-      summary: Get an inspection (inspector)
+      x-roles: [inspector]
+      summary: Get an inspection
       responses:
         '200': {$ref: '#/components/responses/Inspection'}
         default: {$ref: '#/components/responses/Error'}
@@ -610,7 +650,8 @@ paths:
       - $ref: '#/components/parameters/Id'
     get:
       operationId: getInspectionReport
-      summary: Get an inspection report as a PDF (inspector)
+      x-roles: [inspector]
+      summary: Get an inspection report as a PDF
       responses:
         '200': {$ref: '#/components/responses/Document'}
         default: {$ref: '#/components/responses/Error'}
@@ -778,11 +819,13 @@ components:
     ActiveSince:
       name: activeSince
       in: query
+      allowReserved: true
       description: Keeps the records that are open, or were closed at or after this time.
       schema: {$ref: '#/components/schemas/Timestamp'}
     UpdatedSince:
       name: updatedSince
       in: query
+      allowReserved: true
       description: |
         The `nextUpdatedSince` of the previous sync. Keeps the records changed since then,
         inactive ones included. Without it, the list holds all active records.
@@ -883,7 +926,7 @@ components:
               driverUsername: {type: string}
 
   schemas:
-    Id: {type: string, format: uuid}
+    Id: {type: string, format: uuid, description: In lower case.}
     Name: {type: string, maxLength: 200}
     Text: {type: string, maxLength: 4000}
     Timestamp: {type: string, format: date-time}

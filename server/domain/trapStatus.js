@@ -1,6 +1,5 @@
 export const MS_PER_DAY = 24 * 60 * 60 * 1000;
-
-const DUE_WINDOW_MS = 7 * MS_PER_DAY;
+export const DUE_WINDOW_MS = 7 * MS_PER_DAY;
 
 /**
  * Returns the end of a trap's cleaning interval in epoch milliseconds, or

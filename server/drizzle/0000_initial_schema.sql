@@ -321,12 +321,15 @@ CREATE INDEX "invoices_plant_issued_at_index" ON "invoices" USING btree ("plant_
 CREATE INDEX "invoices_tariff_index" ON "invoices" USING btree ("tariff_id");--> statement-breakpoint
 CREATE INDEX "request_traps_trap_index" ON "request_traps" USING btree ("trap_id");--> statement-breakpoint
 CREATE INDEX "requests_driver_index" ON "requests" USING btree ("driver_id","closed_at");--> statement-breakpoint
+CREATE INDEX "requests_driver_status_index" ON "requests" USING btree ("driver_id","status");--> statement-breakpoint
+CREATE INDEX "requests_scheduled_at_index" ON "requests" USING btree ("scheduled_at","id");--> statement-breakpoint
 CREATE INDEX "requests_entity_index" ON "requests" USING btree ("entity_id","scheduled_at");--> statement-breakpoint
 CREATE INDEX "ticket_jobs_job_index" ON "ticket_jobs" USING btree ("job_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "ticket_jobs_active_job_unique" ON "ticket_jobs" USING btree ("job_id") WHERE "ticket_jobs"."released_at" is null;--> statement-breakpoint
 CREATE UNIQUE INDEX "trap_jobs_request_trap_unique" ON "trap_jobs" USING btree ("request_id","trap_id") WHERE "trap_jobs"."replaced_at" is null;--> statement-breakpoint
 CREATE INDEX "trap_jobs_ticket_index" ON "trap_jobs" USING btree ("ticket_id");--> statement-breakpoint
 CREATE INDEX "trap_jobs_tanker_load_index" ON "trap_jobs" USING btree ("tanker_id") WHERE "trap_jobs"."status" = 'cleaned' and "trap_jobs"."ticket_id" is null;--> statement-breakpoint
+CREATE INDEX "inspections_inspected_at_index" ON "inspections" USING btree ("inspected_at");--> statement-breakpoint
 CREATE INDEX "inspections_entity_index" ON "inspections" USING btree ("entity_id","inspected_at");--> statement-breakpoint
 CREATE INDEX "inspections_inspector_index" ON "inspections" USING btree ("inspector_id","inspected_at");--> statement-breakpoint
 CREATE INDEX "photos_job_index" ON "photos" USING btree ("job_id");--> statement-breakpoint
@@ -338,4 +341,6 @@ CREATE INDEX "push_messages_driver_index" ON "push_messages" USING btree ("drive
 CREATE INDEX "tickets_driver_index" ON "tickets" USING btree ("driver_id","closed_at");--> statement-breakpoint
 CREATE INDEX "tickets_tanker_index" ON "tickets" USING btree ("tanker_id","closed_at");--> statement-breakpoint
 CREATE INDEX "tickets_plant_index" ON "tickets" USING btree ("plant_id","status","created_at");--> statement-breakpoint
+CREATE INDEX "tickets_plant_closed_at_index" ON "tickets" USING btree ("plant_id","closed_at");--> statement-breakpoint
+CREATE INDEX "tickets_plant_created_at_index" ON "tickets" USING btree ("plant_id","created_at");--> statement-breakpoint
 CREATE INDEX "tickets_unbilled_index" ON "tickets" USING btree ("plant_id","status") WHERE not "tickets"."is_billed";

@@ -1,9 +1,9 @@
 import {drizzle} from 'drizzle-orm/node-postgres';
 import pg from 'pg';
 
-export const CONNECTION_TIMEOUT_MS = 5000;
-
 const POOL_SIZE = 10;
+const CONNECTION_TIMEOUT_MS = 5000;
+const KEEP_ALIVE_DELAY_MS = 10000;
 
 const databaseByConnection = new WeakMap();
 
@@ -15,14 +15,21 @@ function wrapClient(client) {
 // 'error', which terminates the process unless the event has a listener.
 function ignoreConnectionError() {}
 
+export function getConnectionOptions(databaseUrl) {
+  return {
+    connectionString: databaseUrl,
+    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    keepAlive: true,
+    keepAliveInitialDelayMillis: KEEP_ALIVE_DELAY_MS,
+    options: '-c TimeZone=UTC',
+  };
+}
+
 /** Returns a Drizzle database on a connection pool. It connects on first use. */
 export function createDatabase(databaseUrl) {
   const pool = new pg.Pool({
-    connectionString: databaseUrl,
+    ...getConnectionOptions(databaseUrl),
     max: POOL_SIZE,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-    keepAlive: true,
-    options: '-c TimeZone=UTC',
   });
   pool.on('error', ignoreConnectionError);
   pool.on('connect', client => client.on('error', ignoreConnectionError));

@@ -1,7 +1,9 @@
 import {DrizzleQueryError} from 'drizzle-orm';
 
-// Connection exception, insufficient resources and operator intervention.
-const UNAVAILABLE_SQLSTATE = /^(08|53|57)[0-9A-Z]{3}$/;
+// The SQLSTATE classes connection exception, invalid authorization, invalid
+// catalog name, transaction rollback, insufficient resources and operator
+// intervention.
+const UNAVAILABLE_SQLSTATE = /^(08|28|3D|40|53|57)[0-9A-Z]{3}$/;
 const NETWORK_ERROR_CODES = [
   'ECONNREFUSED',
   'ECONNRESET',

@@ -58,6 +58,8 @@ export const requests = pgTable(
   },
   table => [
     index('requests_driver_index').on(table.driverId, table.closedAt),
+    index('requests_driver_status_index').on(table.driverId, table.status),
+    index('requests_scheduled_at_index').on(table.scheduledAt, table.id),
     index('requests_entity_index').on(table.entityId, table.scheduledAt),
     check(
       'requests_closed_at_matches_status',

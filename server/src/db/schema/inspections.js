@@ -36,6 +36,7 @@ export const inspections = pgTable(
     receivedAt: defineTimestampColumn().notNull(),
   },
   table => [
+    index('inspections_inspected_at_index').on(table.inspectedAt),
     index('inspections_entity_index').on(table.entityId, table.inspectedAt),
     index('inspections_inspector_index').on(
       table.inspectorId,

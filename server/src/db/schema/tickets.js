@@ -61,6 +61,8 @@ export const tickets = pgTable(
       table.status,
       table.createdAt,
     ),
+    index('tickets_plant_closed_at_index').on(table.plantId, table.closedAt),
+    index('tickets_plant_created_at_index').on(table.plantId, table.createdAt),
     index('tickets_unbilled_index')
       .on(table.plantId, table.status)
       .where(sql`not ${table.isBilled}`),

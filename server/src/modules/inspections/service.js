@@ -1,0 +1,108 @@
+import {validateInspection} from '@trapline/domain';
+import {ApiError} from '../../errors.js';
+import {buildPage, decodeCursor, encodeCursor} from '../../pagination.js';
+import {getLocalDate, resolvePhoneTime} from '../../time.js';
+import {requireRecord, trimToNull} from '../../validation.js';
+import {insertAuditEvent} from '../audit/queries.js';
+import {createRecordOnce} from '../idempotency/service.js';
+import {declarePhotos} from '../photos/service.js';
+import {findEntityTraps, touchEntity} from '../registry/queries.js';
+import {findInspection, findInspections, insertInspection} from './queries.js';
+
+function assertValidInspection(body, inspectedAt, timeZone) {
+  // Around midnight, the phone's date and the date in timeZone can differ.
+  const phoneDate = body.inspectedAt.slice(0, 'YYYY-MM-DD'.length);
+  const serverDate = getLocalDate(inspectedAt, timeZone);
+  const date = phoneDate < serverDate ? phoneDate : serverDate;
+
+  const [error] = Object.entries(validateInspection(body, date));
+  if (error) {
+    const [field, code] = error;
+    throw new ApiError(
+      code,
+      `${field} is not valid for an inspection on ${date} with result "${body.result}": ${code}`,
+    );
+  }
+}
+
+// The phone's cache can be days old, so a row may name a trap that has since
+// been deactivated, or no trap for an entity that has since got one.
+function addTrapLabels(checklist, traps) {
+  if (checklist.length === 1 && checklist[0].trapId === null) {
+    return [buildChecklistRow(checklist[0], null)];
+  }
+  const labelByTrapId = new Map(traps.map(trap => [trap.id, trap.label]));
+  return checklist.map(row => {
+    const trapLabel = labelByTrapId.get(row.trapId);
+    if (trapLabel === undefined) {
+      throw new ApiError(
+        'invalid_trap',
+        `checklist has trapId ${row.trapId}, which is repeated or is not a trap of the entity`,
+      );
+    }
+    labelByTrapId.delete(row.trapId);
+    return buildChecklistRow(row, trapLabel);
+  });
+}
+
+function buildChecklistRow(row, trapLabel) {
+  const {trapId, accessible, lidOk, fillPct, odour, recordsKept} = row;
+  return {trapId, trapLabel, accessible, lidOk, fillPct, odour, recordsKept};
+}
+
+async function recordInspection(tx, {user, body, timeZone, now}) {
+  const {id, entityId, result} = body;
+  requireRecord(await touchEntity(tx, entityId), 'Entity', entityId);
+  const inspectedAt = resolvePhoneTime(body.inspectedAt, {
+    notBefore: [user.createdAt],
+    now,
+  });
+  assertValidInspection(body, inspectedAt, timeZone);
+  const traps = await findEntityTraps(tx, entityId);
+
+  await insertInspection(tx, {
+    id,
+    entityId,
+    inspectorId: user.id,
+    checklist: addTrapLabels(body.checklist, traps),
+    result,
+    remarks: trimToNull(body.remarks),
+    followUpDate: body.followUpDate,
+    inspectedAt,
+    receivedAt: now,
+  });
+  await declarePhotos(tx, {user, inspectionId: id, photos: body.photos});
+  await insertAuditEvent(tx, {
+    userId: user.id,
+    action: 'inspection_submitted',
+    recordId: id,
+    details: {entityId, result},
+    now,
+  });
+}
+
+export function createInspection(db, {user, body, timeZone, now}) {
+  return createRecordOnce(db, {
+    user,
+    body,
+    insertRecord: tx => recordInspection(tx, {user, body, timeZone, now}),
+    findRecord: findInspection,
+  });
+}
+
+export async function getInspection(db, {inspectionId}) {
+  const inspection = await findInspection(db, inspectionId);
+  return requireRecord(inspection, 'Inspection', inspectionId);
+}
+
+export async function listInspections(db, {query}) {
+  const rows = await findInspections(db, {
+    entityId: query.entityId,
+    inspectorId: query.inspectorId,
+    ...decodeCursor(query.cursor),
+    limit: query.limit + 1,
+  });
+  return buildPage(rows, query.limit, inspection =>
+    encodeCursor(inspection.inspectedAt, inspection.id),
+  );
+}

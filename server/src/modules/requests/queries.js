@@ -1,0 +1,150 @@
+import {
+  and,
+  desc,
+  eq,
+  gte,
+  inArray,
+  isNull,
+  notExists,
+  or,
+  sql,
+} from 'drizzle-orm';
+import {
+  defineFilteredQuery,
+  definePreparedQuery,
+  inPlaceholderArray,
+} from '../../db/preparedQuery.js';
+import {
+  entities,
+  requests,
+  requestTraps,
+  tickets,
+  trapJobs,
+  traps,
+} from '../../db/schema/index.js';
+import {isBeforeCursor} from '../../pagination.js';
+import {getCrewDriverId} from '../auth/crew.js';
+import {ENTITY_SUMMARY_COLUMNS, TRAP_COLUMNS} from '../registry/queries.js';
+
+const REQUEST_FILTERS = {
+  id: eq(requests.id, sql.placeholder('id')),
+  driverId: eq(requests.driverId, sql.placeholder('driverId')),
+  companyId: eq(requests.companyId, sql.placeholder('companyId')),
+  entityId: eq(requests.entityId, sql.placeholder('entityId')),
+  statuses: inPlaceholderArray(requests.status, 'statuses'),
+  activeSince: or(
+    isNull(requests.closedAt),
+    gte(requests.closedAt, sql.placeholder('activeSince')),
+  ),
+  cursorId: isBeforeCursor(requests.scheduledAt, requests.id),
+};
+
+function getRequestScope(user) {
+  return user.role === 'inspector'
+    ? {}
+    : {driverId: getCrewDriverId(user), companyId: user.companyId};
+}
+
+const queryRequests = defineFilteredQuery(
+  'requests',
+  REQUEST_FILTERS,
+  (db, condition) =>
+    db
+      .select({
+        id: requests.id,
+        externalReference: requests.externalReference,
+        entityId: requests.entityId,
+        driverId: requests.driverId,
+        companyId: requests.companyId,
+        status: requests.status,
+        scheduledAt: requests.scheduledAt,
+        startedAt: requests.startedAt,
+        collectedAt: requests.collectedAt,
+        entity: ENTITY_SUMMARY_COLUMNS,
+      })
+      .from(requests)
+      .innerJoin(entities, eq(entities.id, requests.entityId))
+      .where(condition)
+      .orderBy(desc(requests.scheduledAt), desc(requests.id))
+      .limit(sql.placeholder('limit')),
+);
+
+export function findRequests(db, user, filters) {
+  return queryRequests(db, {...filters, ...getRequestScope(user)});
+}
+
+const queryRequestForUpdate = defineFilteredQuery(
+  'request_for_update',
+  REQUEST_FILTERS,
+  (db, condition) =>
+    db.select().from(requests).where(condition).for('no key update'),
+);
+
+export async function lockRequest(tx, user, id) {
+  const [request] = await queryRequestForUpdate(tx, {
+    id,
+    ...getRequestScope(user),
+  });
+  return request;
+}
+
+const queryRequestTraps = definePreparedQuery('request_traps', db =>
+  db
+    .select({requestId: requestTraps.requestId, trap: TRAP_COLUMNS})
+    .from(requestTraps)
+    .innerJoin(traps, eq(traps.id, requestTraps.trapId))
+    .where(inPlaceholderArray(requestTraps.requestId, 'requestIds'))
+    .orderBy(traps.label),
+);
+
+/** Returns `{requestId, trap}` rows, by trap label. */
+export function findRequestTraps(db, requestIds) {
+  return queryRequestTraps(db, {requestIds});
+}
+
+export async function updateRequest(tx, requestId, values) {
+  await tx.update(requests).set(values).where(eq(requests.id, requestId));
+}
+
+/** Locks the requests of a ticket's jobs in id order, and returns their ids. */
+export async function lockTicketRequests(tx, ticketId) {
+  const requestIds = tx
+    .select({id: trapJobs.requestId})
+    .from(trapJobs)
+    .where(eq(trapJobs.ticketId, ticketId));
+  const rows = await tx
+    .select({id: requests.id})
+    .from(requests)
+    .where(inArray(requests.id, requestIds))
+    .orderBy(requests.id)
+    .for('no key update');
+  return rows.map(row => row.id);
+}
+
+/** Updates the collected requests that have no undischarged job. Returns their ids. */
+export async function markRequestsDischarged(tx, requestIds) {
+  const undischargedJobs = tx
+    .select({id: trapJobs.id})
+    .from(trapJobs)
+    .leftJoin(tickets, eq(tickets.id, trapJobs.ticketId))
+    .where(
+      and(
+        eq(trapJobs.requestId, requests.id),
+        isNull(trapJobs.replacedAt),
+        eq(trapJobs.status, 'cleaned'),
+        isNull(tickets.dischargedAt),
+      ),
+    );
+  const rows = await tx
+    .update(requests)
+    .set({status: 'discharged'})
+    .where(
+      and(
+        inArray(requests.id, requestIds),
+        eq(requests.status, 'collected'),
+        notExists(undischargedJobs),
+      ),
+    )
+    .returning({id: requests.id});
+  return rows.map(row => row.id);
+}

@@ -1,0 +1,139 @@
+import {deriveRequestStatus} from '@trapline/domain';
+import {runTransaction} from '../../db/client.js';
+import {ApiError} from '../../errors.js';
+import {buildPage, decodeCursor, encodeCursor} from '../../pagination.js';
+import {resolvePhoneTime} from '../../time.js';
+import {requireRecord} from '../../validation.js';
+import {insertAuditEvent} from '../audit/queries.js';
+import {addTrapStatus} from '../registry/service.js';
+import {findRequestJobs} from '../trapJobs/queries.js';
+import {
+  findRequests,
+  findRequestTraps,
+  lockRequest,
+  lockTicketRequests,
+  markRequestsDischarged,
+  updateRequest,
+} from './queries.js';
+
+async function addTrapsAndJobs(db, requests, now) {
+  const requestIds = requests.map(request => request.id);
+  const [trapRows, jobs] = await Promise.all([
+    findRequestTraps(db, requestIds),
+    findRequestJobs(db, requestIds),
+  ]);
+  return requests.map(request => {
+    const traps = trapRows
+      .filter(row => row.requestId === request.id)
+      .map(row => addTrapStatus(row.trap, now));
+    return {
+      ...request,
+      trapIds: traps.map(trap => trap.id),
+      traps,
+      jobs: jobs.filter(job => job.requestId === request.id),
+    };
+  });
+}
+
+export async function listRequests(db, {user, query, now}) {
+  const rows = await findRequests(db, user, {
+    statuses: query.status,
+    activeSince: query.activeSince && new Date(query.activeSince),
+    entityId: query.entityId,
+    ...decodeCursor(query.cursor),
+    limit: query.limit + 1,
+  });
+  const {items, nextCursor} = buildPage(rows, query.limit, request =>
+    encodeCursor(request.scheduledAt, request.id),
+  );
+  return {items: await addTrapsAndJobs(db, items, now), nextCursor};
+}
+
+export async function getRequest(db, {user, requestId, now}) {
+  const rows = await findRequests(db, user, {id: requestId, limit: 1});
+  requireRecord(rows[0], 'Request', requestId);
+  const [request] = await addTrapsAndJobs(db, rows, now);
+  return request;
+}
+
+/** Locks a request of the user's crew. Throws if it is absent or cancelled. */
+export async function lockUncancelledRequest(tx, user, requestId) {
+  const request = await lockRequest(tx, user, requestId);
+  requireRecord(request, 'Request', requestId);
+  if (request.status === 'cancelled') {
+    throw new ApiError(
+      'request_cancelled',
+      `Request ${request.externalReference} is cancelled`,
+    );
+  }
+  return request;
+}
+
+const AUDIT_ACTION_BY_STATUS = {
+  in_progress: 'request_started',
+  collected: 'request_collected',
+  discharged: 'request_discharged',
+};
+
+function auditStatusChange(tx, {user, requestId, status, now}) {
+  return insertAuditEvent(tx, {
+    userId: user.id,
+    action: AUDIT_ACTION_BY_STATUS[status],
+    recordId: requestId,
+    now,
+  });
+}
+
+export async function startRequest(db, {user, requestId, startedAt, now}) {
+  await runTransaction(db, async tx => {
+    const request = await lockUncancelledRequest(tx, user, requestId);
+    if (request.status !== 'assigned') {
+      return;
+    }
+    await updateRequest(tx, requestId, {
+      status: 'in_progress',
+      startedAt: resolvePhoneTime(startedAt, {
+        notBefore: [request.createdAt, user.createdAt],
+        now,
+      }),
+    });
+    await auditStatusChange(tx, {user, requestId, status: 'in_progress', now});
+  });
+  return getRequest(db, {user, requestId, now});
+}
+
+/**
+ * Updates a locked request after a job is added. `jobTimes` holds the cleanedAt
+ * of each of its current jobs. A discharged request returns to collected when
+ * a cleaning replaces one of its skips.
+ */
+export async function updateRequestProgress(
+  tx,
+  {user, request, trapCount, jobTimes, now},
+) {
+  const status = deriveRequestStatus({
+    status: 'in_progress',
+    trapCount,
+    jobCount: jobTimes.length,
+  });
+  const collectedAt =
+    status === 'collected' ? new Date(Math.max(...jobTimes)) : null;
+  await updateRequest(tx, request.id, {
+    status,
+    startedAt: new Date(Math.min(request.startedAt ?? now, ...jobTimes)),
+    collectedAt,
+    closedAt: collectedAt,
+  });
+  if (status !== request.status) {
+    await auditStatusChange(tx, {user, requestId: request.id, status, now});
+  }
+}
+
+/** Discharges each collected request whose last undischarged jobs were on the ticket. */
+export async function dischargeTicketRequests(tx, {user, ticketId, now}) {
+  // The locks let the second of two concurrent discharges see the first.
+  const requestIds = await lockTicketRequests(tx, ticketId);
+  for (const requestId of await markRequestsDischarged(tx, requestIds)) {
+    await auditStatusChange(tx, {user, requestId, status: 'discharged', now});
+  }
+}

@@ -1,0 +1,179 @@
+import {and, desc, eq, inArray, isNull, or, sql} from 'drizzle-orm';
+import {
+  defineFilteredQuery,
+  inPlaceholderArray,
+} from '../../db/preparedQuery.js';
+import {
+  entities,
+  photos,
+  refusedTrapJobs,
+  requests,
+  tankers,
+  ticketJobs,
+  tickets,
+  trapJobs,
+  traps,
+  users,
+} from '../../db/schema/index.js';
+import {isBeforeCursor} from '../../pagination.js';
+import {getCrewDriverId} from '../auth/crew.js';
+import {aggregatePhotos} from '../photos/queries.js';
+
+const JOB_COLUMNS = {
+  id: trapJobs.id,
+  requestId: trapJobs.requestId,
+  trapId: trapJobs.trapId,
+  entityName: entities.name,
+  trapLabel: traps.label,
+  trapCapacityL: trapJobs.trapCapacityL,
+  status: trapJobs.status,
+  tankerId: trapJobs.tankerId,
+  ticketId: trapJobs.ticketId,
+  volumeL: trapJobs.volumeL,
+  originalVolumeL: trapJobs.originalVolumeL,
+  correctionReason: trapJobs.correctionReason,
+  condition: trapJobs.condition,
+  ackName: trapJobs.ackName,
+  notes: trapJobs.notes,
+  skipReason: trapJobs.skipReason,
+  selectionMethod: trapJobs.selectionMethod,
+  gpsPosition: trapJobs.gpsPosition,
+  distanceM: trapJobs.distanceM,
+  rejectedTicketNumbers: sql`array(
+    select ${tickets.number}::text
+    from ${ticketJobs} join ${tickets} on ${tickets.id} = ${ticketJobs.ticketId}
+    where ${ticketJobs.jobId} = ${trapJobs.id} and ${ticketJobs.releasedAt} is not null
+    order by ${tickets.number}
+  )`,
+  photos: aggregatePhotos(eq(photos.jobId, trapJobs.id)),
+  performedBy: trapJobs.performedBy,
+  performedByName: users.name,
+  cleanedAt: trapJobs.cleanedAt,
+  receivedAt: trapJobs.receivedAt,
+};
+
+const IS_ON_CREW_TANKER = eq(trapJobs.tankerId, sql.placeholder('tankerId'));
+
+// A tanker that moves to another company takes no job along.
+function hasCompanyRequest(condition) {
+  return sql`exists (select from ${requests} where ${and(
+    eq(requests.id, trapJobs.requestId),
+    eq(requests.companyId, sql.placeholder('companyId')),
+    condition,
+  )})`;
+}
+
+const JOB_FILTERS = {
+  ids: inPlaceholderArray(trapJobs.id, 'ids'),
+  requestIds: and(
+    inPlaceholderArray(trapJobs.requestId, 'requestIds'),
+    isNull(trapJobs.replacedAt),
+  ),
+  isCrewJob: hasCompanyRequest(
+    or(IS_ON_CREW_TANKER, eq(requests.driverId, sql.placeholder('driverId'))),
+  ),
+  isTankerLoad: and(
+    IS_ON_CREW_TANKER,
+    hasCompanyRequest(),
+    // The status is a literal, so that a cached plan can use the partial index.
+    sql`${trapJobs.status} = 'cleaned'`,
+    isNull(trapJobs.ticketId),
+  ),
+  cursorId: isBeforeCursor(trapJobs.cleanedAt, trapJobs.id),
+};
+
+function getCrewScope(user) {
+  const {tankerId, companyId} = user;
+  return {driverId: getCrewDriverId(user), tankerId, companyId};
+}
+
+// A null limit means no limit.
+const queryJobs = defineFilteredQuery('jobs', JOB_FILTERS, (db, condition) =>
+  db
+    .select(JOB_COLUMNS)
+    .from(trapJobs)
+    .innerJoin(traps, eq(traps.id, trapJobs.trapId))
+    .innerJoin(entities, eq(entities.id, traps.entityId))
+    .innerJoin(users, eq(users.id, trapJobs.performedBy))
+    .where(condition)
+    .orderBy(desc(trapJobs.cleanedAt), desc(trapJobs.id))
+    .limit(sql.placeholder('limit')),
+);
+
+export function findJobs(db, ids) {
+  return queryJobs(db, {ids, limit: null});
+}
+
+export async function findJob(db, id) {
+  const [job] = await findJobs(db, [id]);
+  return job;
+}
+
+/** Leaves out each skip that a cleaning has replaced. */
+export function findRequestJobs(db, requestIds) {
+  return queryJobs(db, {requestIds, limit: null});
+}
+
+export function findTankerLoad(db, user, page) {
+  return queryJobs(db, {...page, isTankerLoad: true, ...getCrewScope(user)});
+}
+
+// Every transaction locks jobs in id order, which prevents deadlocks.
+const queryJobsForUpdate = defineFilteredQuery(
+  'jobs_for_update',
+  JOB_FILTERS,
+  (db, condition) =>
+    db
+      .select()
+      .from(trapJobs)
+      .where(condition)
+      .orderBy(trapJobs.id)
+      .for('no key update'),
+);
+
+export function lockJobs(tx, ids) {
+  return queryJobsForUpdate(tx, {ids});
+}
+
+/** Locks those of `ids` that are on the crew's tanker or belong to its requests. */
+export function lockCrewJobs(tx, user, ids) {
+  return queryJobsForUpdate(tx, {ids, isCrewJob: true, ...getCrewScope(user)});
+}
+
+export async function insertJob(tx, job) {
+  await tx.insert(trapJobs).values(job);
+}
+
+export async function updateJobs(tx, ids, values) {
+  await tx.update(trapJobs).set(values).where(inArray(trapJobs.id, ids));
+}
+
+export async function isCompanyTanker(db, companyId, tankerId) {
+  const tankerCount = await db.$count(
+    tankers,
+    and(eq(tankers.id, tankerId), eq(tankers.companyId, companyId)),
+  );
+  return tankerCount > 0;
+}
+
+export async function upsertRefusedJob(db, refusedJob) {
+  await db
+    .insert(refusedTrapJobs)
+    .values(refusedJob)
+    .onConflictDoUpdate({
+      target: [refusedTrapJobs.jobId, refusedTrapJobs.performedBy],
+      set: {...refusedJob, resolvedAt: null},
+    });
+}
+
+export async function resolveRefusedJob(tx, {jobId, performedBy, now}) {
+  await tx
+    .update(refusedTrapJobs)
+    .set({resolvedAt: now})
+    .where(
+      and(
+        eq(refusedTrapJobs.jobId, jobId),
+        eq(refusedTrapJobs.performedBy, performedBy),
+      ),
+    );
+}
