@@ -1,0 +1,22 @@
+import {Camera} from 'react-native-vision-camera';
+
+import {useQrCodeOutput} from './useQrCodeOutput';
+
+/**
+ * Calls `onCodeScanned` for every frame that contains a QR code.
+ *
+ * @type {import('../types').CameraService['CodeScannerView']}
+ */
+export function CodeScannerView({isActive, style, onCodeScanned, onError}) {
+  const qrCodeOutput = useQrCodeOutput({onCodeScanned, onError});
+
+  return (
+    <Camera
+      style={style}
+      device="back"
+      outputs={[qrCodeOutput]}
+      isActive={isActive}
+      onError={onError}
+    />
+  );
+}
