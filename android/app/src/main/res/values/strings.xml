@@ -1,3 +1,3 @@
 <resources>
-    <string name="app_name">Trapline</string>
+    <string name="app_name" translatable="false">Trapline</string>
 </resources>
