@@ -1,5 +1,6 @@
 import {useMemo} from 'react';
 import Supercluster from 'supercluster';
+import {getDistinctCoordinates} from '../../../src/services/maps/coordinates';
 import {ClusterMarker, PinMarker} from './markers';
 import {
   getVisibleRegion,
@@ -9,7 +10,15 @@ import {
   TILE_SIZE,
 } from './viewport';
 
-const CLUSTER_RADIUS_PX = 56;
+const CLUSTER_RADIUS_PX = 46;
+
+function separateCoincidentPins(pins) {
+  return getDistinctCoordinates(pins).map(({latitude, longitude}, index) => ({
+    ...pins[index],
+    lat: latitude,
+    lng: longitude,
+  }));
+}
 
 function createClusterIndex(pins) {
   const index = new Supercluster({
@@ -46,10 +55,11 @@ export function ClusteredPins({
   onPinPress,
   onClusterPress,
 }) {
-  const selectedPin = pins.find(pin => pin.id === selectedPinId);
+  const distinctPins = useMemo(() => separateCoincidentPins(pins), [pins]);
+  const selectedPin = distinctPins.find(pin => pin.id === selectedPinId);
   const index = useMemo(
-    () => createClusterIndex(pins.filter(pin => pin !== selectedPin)),
-    [pins, selectedPin],
+    () => createClusterIndex(distinctPins.filter(pin => pin !== selectedPin)),
+    [distinctPins, selectedPin],
   );
 
   function renderPin(pin) {

@@ -1,6 +1,7 @@
 import {StyleSheet, View} from 'react-native';
 import Svg, {Circle, G, Path, Rect, Text} from 'react-native-svg';
-import {fontFamilies} from '../../../src/theme';
+import {terrainColors} from '../../../src/services/maps/mapAppearance';
+import {colors, fontFamilies} from '../../../src/theme';
 import {
   AREAS,
   BLOCK_SIZE_M,
@@ -15,17 +16,8 @@ import {
 } from '../../demoData/town.mjs';
 import {projectPoint} from './viewport';
 
-export const MAP_COLORS = {
-  land: '#1B1F1E',
-  water: '#15263A',
-  park: '#1B3027',
-  sideStreet: '#292F2E',
-  mainStreet: '#3A4341',
-  label: '#8C9693',
-};
-
 const MAIN_STREET_SPACING_M = 8 * BLOCK_SIZE_M;
-const MIN_STREET_SPACING_PX = 11;
+const MIN_STREET_SPACING_PX = 18;
 const SEA_EXTENT_M = 16000;
 const LABEL_OFFSET_M = 350;
 
@@ -83,7 +75,7 @@ function AreaLabels({viewport}) {
         viewport,
         convertGridToPoint({x, y: y + LABEL_OFFSET_M}),
       )}
-      fill={MAP_COLORS.label}
+      fill={colors.textMuted}
       fontFamily={fontFamilies.bold}
       fontSize={11}
       letterSpacing={1.4}
@@ -113,19 +105,19 @@ export function StreetMap({viewport}) {
             spacingM={BLOCK_SIZE_M}
             widthM={8}
             minWidthPx={1}
-            color={MAP_COLORS.sideStreet}
+            color={terrainColors.street}
           />
           {PARKS.map(park => (
             <Rect
               key={`${park.x},${park.y}`}
               {...park}
-              fill={MAP_COLORS.park}
+              fill={terrainColors.park}
             />
           ))}
           <Path
             d={CREEK_PATH}
             fill="none"
-            stroke={MAP_COLORS.water}
+            stroke={terrainColors.water}
             strokeWidth={CREEK_WIDTH_M}
           />
           <Streets
@@ -133,15 +125,15 @@ export function StreetMap({viewport}) {
             spacingM={MAIN_STREET_SPACING_M}
             widthM={24}
             minWidthPx={2.5}
-            color={MAP_COLORS.mainStreet}
+            color={terrainColors.mainRoad}
           />
           <Circle
             cx={LAGOON.x}
             cy={LAGOON.y}
             r={LAGOON.radiusM}
-            fill={MAP_COLORS.water}
+            fill={terrainColors.water}
           />
-          <Path d={SEA_PATH} fill={MAP_COLORS.water} />
+          <Path d={SEA_PATH} fill={terrainColors.water} />
         </G>
         {hasAreaLabels && <AreaLabels viewport={viewport} />}
       </Svg>

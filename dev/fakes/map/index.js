@@ -1,4 +1,5 @@
 import {useSyncExternalStore} from 'react';
+import {createEmitter} from '../emitter';
 import {SchematicClusterMap, SchematicPinMap} from './mapViews';
 
 /**
@@ -6,17 +7,12 @@ import {SchematicClusterMap, SchematicPinMap} from './mapViews';
  * when a screen next renders, because `isAvailable` is constant on a phone.
  */
 export function createFakeMaps() {
-  const listeners = new Set();
+  const tileChanges = createEmitter();
   let isAvailable = true;
   let areTilesFailing = false;
 
-  function addListener(listener) {
-    listeners.add(listener);
-    return () => listeners.delete(listener);
-  }
-
   function useHasTiles() {
-    return useSyncExternalStore(addListener, () => !areTilesFailing);
+    return useSyncExternalStore(tileChanges.subscribe, () => !areTilesFailing);
   }
 
   function PinMap(props) {
@@ -41,7 +37,7 @@ export function createFakeMaps() {
       },
       setTilesFailing(value) {
         areTilesFailing = value;
-        listeners.forEach(listener => listener());
+        tileChanges.emit();
       },
     },
   };

@@ -6,9 +6,10 @@ import {
   useState,
 } from 'react';
 import {Pressable, StyleSheet, View} from 'react-native';
+import {terrainColors} from '../../../src/services/maps/mapAppearance';
 import {ClusteredPins} from './ClusteredPins';
 import {ClusterMarker, StaticPinMarker, UserMarker} from './markers';
-import {MAP_COLORS, StreetMap} from './StreetMap';
+import {StreetMap} from './StreetMap';
 import {useLayoutSize} from './useLayoutSize';
 import {useMapGestures} from './useMapGestures';
 import {
@@ -111,6 +112,6 @@ export function SchematicClusterMap({
 }
 
 const styles = StyleSheet.create({
-  map: {backgroundColor: MAP_COLORS.land, overflow: 'hidden'},
+  map: {backgroundColor: terrainColors.land, overflow: 'hidden'},
   draggable: {cursor: 'grab', touchAction: 'none', userSelect: 'none'},
 });
