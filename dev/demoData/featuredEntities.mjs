@@ -2,7 +2,12 @@
 // seed generates the rest of the town around them.
 
 /** `cleanedDaysAgo` is the age of the last cleaning before today; null means never. */
-function defineTrap(label, capacityL, cleaningIntervalDays, cleanedDaysAgo) {
+export function defineTrap(
+  label,
+  capacityL,
+  cleaningIntervalDays,
+  cleanedDaysAgo,
+) {
   return {label, capacityL, cleaningIntervalDays, cleanedDaysAgo};
 }
 
