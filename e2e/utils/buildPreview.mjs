@@ -1,0 +1,3 @@
+import {buildStaticPreview} from './staticPreview.mjs';
+
+await buildStaticPreview();

@@ -1,0 +1,14 @@
+import {after, afterEach, beforeEach} from 'node:test';
+import {startEnvironment} from './environment.mjs';
+
+/**
+ * Await at the top level of a test file. Each test starts from the default
+ * fixtures, and fails on a console error or an uncaught exception.
+ */
+export async function setUpEnvironment(serverOptions) {
+  const environment = await startEnvironment(serverOptions);
+  beforeEach(() => environment.server.loadFixtures());
+  afterEach(environment.closePhones);
+  after(environment.stop);
+  return environment;
+}

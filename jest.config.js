@@ -1,0 +1,41 @@
+// These packages publish ES modules, JSX or TypeScript, which Metro also transforms.
+const UNTRANSPILED_PACKAGES = [
+  '@gorhom/[^/]+',
+  '@react-native[^/]*/[^/]+',
+  '@react-navigation/[^/]+',
+  '@reduxjs/toolkit',
+  '@shopify/flash-list',
+  '[^/]*react-native[^/]*',
+  'color[^/]*',
+  'immer',
+  'kdbush',
+  'react-redux',
+  'standard-navigation',
+  'supercluster',
+  'uuid',
+];
+
+function createProject(platform) {
+  return {
+    displayName: platform,
+    preset: '@react-native/jest-preset',
+    haste: {defaultPlatform: platform, platforms: [platform, 'native']},
+    roots: ['<rootDir>/src', '<rootDir>/test'],
+    testMatch: ['**/*.test.js'],
+    resolver: '<rootDir>/test/jest/resolver.js',
+    transform: {'\\.mjs$': 'babel-jest'},
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${UNTRANSPILED_PACKAGES.join('|')})/)`,
+    ],
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/flash-list/jestSetup',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/jest/setup.js'],
+  };
+}
+
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  testTimeout: 60_000,
+};

@@ -1,0 +1,4 @@
+export {buildFixtures, getPastTimestamp, TAG_IDS} from './fixtures.mjs';
+export {renderApp, submitSignInForm} from './renderApp';
+export {setUpTestServer} from './setUpTestServer';
+export {emitLayoutEvents, pressAndroidBack, setAppState} from './systemEvents';
