@@ -54,7 +54,7 @@ export function UserMarker({position}) {
       accessible
       role="img"
       aria-label="Your position"
-      style={[styles.centerAnchor, styles.overlay, getOffsetStyle(position)]}>
+      style={[styles.centerAnchor, styles.inert, getOffsetStyle(position)]}>
       <PositionDot />
     </View>
   );
@@ -69,5 +69,5 @@ const styles = StyleSheet.create({
     position: 'absolute',
     transform: [{translateX: '-50%'}, {translateY: '-50%'}],
   },
-  overlay: {pointerEvents: 'none', zIndex: 1},
+  inert: {pointerEvents: 'none'},
 });
