@@ -58,7 +58,7 @@ export async function startServerProcess(environment) {
     createInterface({input: child.stdout}).on('line', line => {
       if (line.includes('"msg":"listening"')) {
         resolve(JSON.parse(line).port);
-      } else {
+      } else if (!line.includes('"msg":"draining"')) {
         process.stdout.write(`${line}\n`);
       }
     });

@@ -3,7 +3,7 @@ import {DEFAULT_POSITION, TOWN_CENTER} from '../demoData/index.mjs';
 const AT_RESTART = {needsRestart: true};
 
 const FAILURES = {
-  Work: null,
+  Normal: null,
   'Error 500': {type: 'serverError'},
   'Error 503': {type: 'serverError', status: 503, code: 'service_unavailable'},
   'Conflict 409': {type: 'conflict'},

@@ -94,6 +94,10 @@ form.row > :first-child {
   flex: 1;
 }
 
+form .button {
+  min-width: 96px;
+}
+
 [role='switch'] {
   flex: none;
   width: 36px;

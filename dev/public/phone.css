@@ -31,6 +31,21 @@ body > [style*='safe-area-inset'] {
   padding: var(--inset-top) 0 var(--inset-bottom) !important;
 }
 
+/*
+ * In a right-to-left layout a phone swaps textAlign 'left' and 'right' on Text.
+ * The class suffixes are react-native-web's hashes of those two styles.
+ */
+
+[dir='rtl']
+  :is([class*='-fdjqy7'], [style*='text-align: left']):not(input, textarea) {
+  text-align: right !important;
+}
+
+[dir='rtl']
+  :is([class*='-1ff274t'], [style*='text-align: right']):not(input, textarea) {
+  text-align: left !important;
+}
+
 /* Browser artefacts that a phone does not have */
 
 * {
