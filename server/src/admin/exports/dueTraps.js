@@ -1,4 +1,4 @@
-import {getTrapStatus, MS_PER_DAY} from '@trapline/domain';
+import {DUE_WINDOW_MS, getTrapStatus} from '@trapline/domain';
 import {and, eq, isNull, notExists, sql} from 'drizzle-orm';
 import {QueryBuilder} from 'drizzle-orm/pg-core';
 import {
@@ -8,8 +8,6 @@ import {
   traps,
 } from '../../db/schema/index.js';
 import {LABEL_SEPARATOR} from '../imports/cells/text.js';
-
-const DUE_WINDOW_MS = 7 * MS_PER_DAY;
 
 // The SQL form of getTrapDueTime. An interval in hours ignores daylight saving.
 const dueAt = sql`coalesce(${traps.lastCleanedAt} + ${traps.cleaningIntervalDays} * interval '24 hours', '-infinity')`;

@@ -1,7 +1,7 @@
 import {normalizeDigits} from '@trapline/domain';
 import {DateTime, FixedOffsetZone, Info} from 'luxon';
 import {CellError} from '../errors.js';
-import {convertCellToText} from './text.js';
+import {collapseSpaces, convertCellToText} from './text.js';
 
 const MIN_YEAR = 1970;
 const MAX_YEAR = 2099;
@@ -20,7 +20,9 @@ const DATE_PATTERNS = [
 ];
 const WEEKDAY_PREFIX = /^(mon|tue|wed|thu|fri|sat|sun)[a-z]*,? /;
 const TIME_SUFFIX =
-  /(t|,? )(?<hour>\d\d?):(?<minute>\d\d)(:(?<second>\d\d)([.,](?<fraction>\d+))?)? ?(?<meridiem>am|pm)? ?(?<utc>z|utc|gmt)?((?<offsetHours>[+-]\d\d?):?(?<offsetMinutes>\d\d)?)?$/;
+  /(t|,? )(?<hour>\d\d?):(?<minute>\d\d)(:(?<second>\d\d)([.,](?<fraction>\d+))?)? ?(?<meridiem>am|pm)? ?(?<utc>z|utc|gmt)?((?<offsetHours>[+-](1[0-4]|0?\d)):?(?<offsetMinutes>[0-5]\d)?)?$/;
+// A visit window such as 08:00-10:00 also reads as a time with a UTC offset.
+const TIME_RANGE = / \d\d?:\d\d-\d\d?:\d\d$/;
 const SERIAL_NUMBER = /^\d{5}([.,]\d+)?$/;
 
 // An .xlsx date has no time zone: the reader returns its wall-clock time as
@@ -36,7 +38,7 @@ function matchDateTime(cell) {
   const text = normalizeDigits(
     cell instanceof Date
       ? formatSpreadsheetDate(cell)
-      : convertCellToText(cell),
+      : collapseSpaces(convertCellToText(cell)),
   ).toLowerCase();
   const timeMatch = TIME_SUFFIX.exec(text);
   const dateText = text.slice(0, timeMatch?.index).replace(WEEKDAY_PREFIX, '');
@@ -45,10 +47,12 @@ function matchDateTime(cell) {
 }
 
 function getImpliedDateOrder({first, second} = {}) {
-  if (Number(first) > MONTH_COUNT) {
-    return 'dmy';
+  const isFirstDay = Number(first) > MONTH_COUNT;
+  const isSecondDay = Number(second) > MONTH_COUNT;
+  if (isFirstDay === isSecondDay) {
+    return undefined;
   }
-  return Number(second) > MONTH_COUNT ? 'mdy' : undefined;
+  return isFirstDay ? 'dmy' : 'mdy';
 }
 
 /**
@@ -113,6 +117,11 @@ function parseDateTime(cell, {timeZone, dateOrder}) {
       SERIAL_NUMBER.test(convertCellToText(cell))
         ? 'The value is a spreadsheet serial number; format the column as a date'
         : 'Expected a date such as 2026-03-14 or 2026-03-14 08:30',
+    );
+  }
+  if (TIME_RANGE.test(convertCellToText(cell))) {
+    throw new CellError(
+      'Expected one time, not a time range; write a UTC offset after the seconds, as in 08:00:00-05:00',
     );
   }
   const units = {

@@ -7,7 +7,9 @@ export const LABEL_SEPARATOR = '|';
 
 // NUL padding, zero-width spaces, direction marks and byte order marks.
 const INVISIBLE_CHARACTERS = /[\0\u200b\u200e\u200f\u202a-\u202e\ufeff]/g;
-const WHITE_SPACE = /\s+/g;
+// Line breaks, tabs and no-break spaces.
+const OTHER_WHITE_SPACE = /[^\S ]+/g;
+const REPEATED_SPACES = / {2,}/g;
 const CONTROL_CHARACTER = /\p{Cc}/u;
 const SPREADSHEET_ERROR = /^#(N\/A|NAME\?|[A-Z/0]+!|#{3,})$/;
 const ROUNDED_NUMBER = /^\d([.,]\d+)?E\+\d+$/i;
@@ -24,13 +26,18 @@ const EXCEL_FALSE_WORDS = ['falso', 'faux', 'falsch'];
 export function convertCellToText(cell) {
   return String(cell ?? '')
     .replace(INVISIBLE_CHARACTERS, '')
-    .replace(WHITE_SPACE, ' ')
+    .replace(OTHER_WHITE_SPACE, ' ')
     .trim()
     .normalize('NFC');
 }
 
+export function collapseSpaces(text) {
+  return text.replace(REPEATED_SPACES, ' ');
+}
+
+/** Returns a comparison key that ignores case and repeated spaces. */
 export function foldCase(text) {
-  return text.toUpperCase();
+  return collapseSpaces(text).toUpperCase();
 }
 
 export function parseText(cell, maxLength = MAX_NAME_LENGTH) {

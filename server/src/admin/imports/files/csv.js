@@ -1,4 +1,4 @@
-// Node's own TextDecoder reads windows-1252 as Latin-1 in Node 20 and 22.
+// Node's own TextDecoder reads windows-1252 as Latin-1 in Node 20.20.
 import {TextDecoder} from '@exodus/bytes/encoding.js';
 import {CsvError, parse} from 'csv-parse/sync';
 import {createFileError} from '../errors.js';
@@ -8,6 +8,7 @@ import {
   compareHeaders,
   convertRecord,
   findHeader,
+  isEmptyRecord,
   MAX_HEADER_ROW_NUMBER,
 } from './table.js';
 
@@ -59,20 +60,47 @@ function createQuoteError(rowNumber) {
   );
 }
 
+/** Returns the rows, with a layoutError on each whose cells may have shifted. */
+function markShiftedRows(entries, header) {
+  const headerLength = header.record.length;
+  // Some programs end every row with a delimiter. An extra cell in only some
+  // rows comes from an unquoted delimiter, even when that cell is empty.
+  const allowsLongRows = entries.every(
+    ({cellCount}) => cellCount > headerLength,
+  );
+  // Spreadsheets omit trailing empty cells, but a shifted password would be
+  // quoted in the error of another column.
+  const allowsShortRows = !header.indexesByColumn.has('password');
+
+  return entries.map(({row, cellCount, hasExtraValue}) => {
+    const isShifted =
+      hasExtraValue ||
+      (cellCount > headerLength && !allowsLongRows) ||
+      (cellCount < headerLength && !allowsShortRows);
+    return isShifted
+      ? {
+          ...row,
+          layoutError: `The row has ${cellCount} cells and the header has ${headerLength}; check its delimiters and quotes`,
+        }
+      : row;
+  });
+}
+
 export function readCsv(content, options) {
   const text = decodeText(content, options.encoding);
   const header = findDelimitedHeader(text, options);
   assertValidHeader(header, options);
 
-  const rows = [];
+  const entries = [];
   function collectRow(record, {records: rowNumber}) {
     if (record.some(cell => UNCLOSED_QUOTE.test(cell))) {
       throw createQuoteError(rowNumber);
     }
     const row = convertRecord(record, rowNumber - 1, header);
     if (row) {
-      rows.push(row);
-      assertRowCount(rows.length);
+      const hasExtraValue = !isEmptyRecord(record.slice(header.record.length));
+      entries.push({row, cellCount: record.length, hasExtraValue});
+      assertRowCount(entries.length);
     }
   }
 
@@ -84,5 +112,5 @@ export function readCsv(content, options) {
       ? createQuoteError(error.records + 1)
       : error;
   }
-  return {header, rows};
+  return {header, rows: markShiftedRows(entries, header)};
 }

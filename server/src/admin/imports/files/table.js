@@ -8,7 +8,7 @@ function isEmptyCell(cell) {
   return convertCellToText(cell) === '';
 }
 
-function isEmptyRecord(record) {
+export function isEmptyRecord(record) {
   return record.every(isEmptyCell);
 }
 
@@ -63,18 +63,6 @@ export function assertValidHeader(header, {columnMap}) {
   }
 }
 
-function findLayoutError(record, header) {
-  const headerLength = header.record.length;
-  const hasExtraCell = !isEmptyRecord(record.slice(headerLength));
-  // Spreadsheets omit trailing empty cells, so a short row is valid. Beside a
-  // password it is not: a shifted password would be quoted in another error.
-  const mayHaveShiftedPassword =
-    header.indexesByColumn.has('password') && record.length < headerLength;
-  return hasExtraCell || mayHaveShiftedPassword
-    ? `The row has ${record.length} cells and the header has ${headerLength}; check its delimiters and quotes`
-    : undefined;
-}
-
 function isRepeatedHeader(record, header) {
   return header.record.every((cell, index) => cell === record[index]);
 }
@@ -92,11 +80,7 @@ export function convertRecord(record, rowIndex, header) {
   for (const [column, [index]] of header.indexesByColumn) {
     cells[column] = record[index];
   }
-  return {
-    rowNumber: rowIndex + 1,
-    cells,
-    layoutError: findLayoutError(record, header),
-  };
+  return {rowNumber: rowIndex + 1, cells};
 }
 
 export function listIgnoredHeaders({record, indexesByColumn}) {
