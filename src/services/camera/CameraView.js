@@ -7,7 +7,7 @@ import {
 
 import {convertToFileUri} from '../files/filePaths';
 
-/** @type {import('../types').CameraService['CameraView']} */
+/** @param {React.ComponentProps<import('../types').CameraService['CameraView']>} props */
 export function CameraView({
   ref,
   isActive,

@@ -5,7 +5,7 @@ import {useQrCodeOutput} from './useQrCodeOutput';
 /**
  * Calls `onCodeScanned` for every frame that contains a QR code.
  *
- * @type {import('../types').CameraService['CodeScannerView']}
+ * @param {React.ComponentProps<import('../types').CameraService['CodeScannerView']>} props
  */
 export function CodeScannerView({isActive, style, onCodeScanned, onError}) {
   const qrCodeOutput = useQrCodeOutput({onCodeScanned, onError});

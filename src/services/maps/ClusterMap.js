@@ -10,7 +10,7 @@ const ANIMATION_DURATION_MS = 400;
 const CLUSTER_RADIUS_PX = 48;
 const MAX_CLUSTER_ZOOM = 16;
 
-/** @type {import('../types').MapService['ClusterMap']} */
+/** @param {React.ComponentProps<import('../types').MapService['ClusterMap']>} props */
 export function ClusterMap({
   ref,
   initialRegion,

@@ -7,7 +7,7 @@ import {PinIcon, SELECTED_PIN_SIZE} from './MapSymbols';
 
 const REGION_DELTA_DEGREES = 0.003;
 
-/** @type {import('../types').MapService['PinMap']} */
+/** @param {React.ComponentProps<import('../types').MapService['PinMap']>} props */
 export function PinMap({lat, lng, style}) {
   return (
     <View aria-hidden style={[styles.container, style]}>
