@@ -70,6 +70,18 @@ test('embeds all 20 photos', async () => {
   expect(imageCount).toBe(20);
 });
 
+test('moves the heading with the photos when their first row does not fit the page', async () => {
+  const scenario = await arrangeInspection(testApp, {
+    remarks: 'Line\n'.repeat(16),
+    photos: [{id: randomUUID()}],
+  });
+
+  const {pages} = await getInspectionReport(scenario);
+
+  expect(pages[0].text).toContain('REMARKS');
+  expect(pages[1].text).toContain('PHOTOS Photo not received yet');
+});
+
 test('marks a received photo whose file is missing and embeds the others', async () => {
   const scenario = await arrangeReceivedPhotos(2);
   const [photo] = scenario.inspection.photos;

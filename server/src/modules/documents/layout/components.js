@@ -1,7 +1,9 @@
-import {html} from 'htm/react';
 import {direction as getDirection} from 'direction';
+import {html} from 'htm/react';
 
 const LINE_BREAK = /\r\n|[\n\v\f\r\u0085\u2028\u2029]/;
+// Gives an empty paragraph the height of one line.
+const NO_BREAK_SPACE = '\u00a0';
 
 /** Each line of `value` is a paragraph with the direction of its first letter. */
 export function Text({value, className = ''}) {
@@ -10,7 +12,9 @@ export function Text({value, className = ''}) {
   }
   return value.split(LINE_BREAK).map(line => {
     const direction = getDirection(line) === 'rtl' ? 'rtl' : 'ltr';
-    return html`<p className="text ${className}" dir=${direction}>${line}</p>`;
+    return html`<p className="text ${className}" dir=${direction}>
+      ${line.trim() || NO_BREAK_SPACE}
+    </p>`;
   });
 }
 
@@ -33,9 +37,9 @@ export function Notice({title, tone, text}) {
   `;
 }
 
-export function Section({title, className, children}) {
+export function Section({title, children}) {
   return html`
-    <section className=${className}>
+    <section>
       <h2>${title}</h2>
       ${children}
     </section>

@@ -28,7 +28,6 @@
 /* Text */
 
 .text {
-  min-height: 0.75em;
   text-align: left;
 }
 
@@ -177,8 +176,14 @@ h1 {
 
 .notice {
   margin-top: 18px;
-  padding: 11px 16px;
+  padding: 11px 16px 0;
   border-radius: 6px;
+}
+
+/* Holds the bottom padding, so that a page never starts with padding alone. */
+.notice p:last-child {
+  padding-bottom: 11px;
+  break-inside: avoid;
 }
 
 .neutral {
@@ -209,20 +214,14 @@ h1 {
 /* Sections and fields */
 
 section {
-  --first-row-height: 110px;
-
   margin-top: 22px;
-}
-
-.photo-section {
-  --first-row-height: 240px;
 }
 
 /* The renderer has no `break-after: avoid`. An unbreakable box that overlaps
    the section's first row keeps the heading on the page of that row. */
 h2 {
-  margin-bottom: calc(7px - var(--first-row-height));
-  padding-bottom: var(--first-row-height);
+  margin-bottom: -37px;
+  padding-bottom: 44px;
   break-inside: avoid;
   color: var(--accent-text);
   font-size: 10.5px;

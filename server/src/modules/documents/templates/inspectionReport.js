@@ -57,7 +57,7 @@ function PhotoSection({photos}) {
     return null;
   }
   return html`
-    <${Section} title="Photos" className="photo-section">
+    <${Section} title="Photos">
       <${PhotoGrid} photos=${photos} />
     <//>
   `;
