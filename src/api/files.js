@@ -1,0 +1,34 @@
+import {writeRecord} from './http';
+
+const FILE_TIMEOUT_MS = 120000;
+
+/** @returns {Promise<import('./types').Photo>} */
+export function sendPhoto(client, photoId, uploadPart) {
+  const data = new FormData();
+  data.append('id', photoId);
+  data.append('file', uploadPart);
+  return writeRecord(client, photoId, {
+    url: '/photos',
+    data,
+    timeout: FILE_TIMEOUT_MS,
+  });
+}
+
+const DOCUMENT_PATHS = {
+  manifest: id => `/tickets/${id}/manifest`,
+  serviceRecord: id => `/requests/${id}/service-record`,
+  invoice: id => `/invoices/${id}/document`,
+  inspectionReport: id => `/inspections/${id}/report`,
+};
+
+/**
+ * @param {keyof typeof DOCUMENT_PATHS} documentType
+ * @returns {Promise<ArrayBuffer>}
+ */
+export async function fetchDocument(client, documentType, recordId) {
+  const {data} = await client.get(DOCUMENT_PATHS[documentType](recordId), {
+    responseType: 'arraybuffer',
+    timeout: FILE_TIMEOUT_MS,
+  });
+  return data;
+}

@@ -1,0 +1,64 @@
+import {sumLitres} from '@trapline/domain';
+import {sortByLatest} from '../../utils/collections';
+import {selectUser} from '../slices/session';
+import {createSelector} from './createSelector';
+import {selectQueueEntries, toLocalRecord} from './queue';
+
+export function sumJobLitres(jobs) {
+  return sumLitres(jobs.map(job => job.volumeL ?? 0));
+}
+
+function listQueuedJobs(entries, status) {
+  return entries
+    .filter(entry => entry.type === 'trapJob' && entry.status === status)
+    .map(toLocalRecord);
+}
+
+/**
+ * The cached jobs with the queue laid over them. As on the server, the first
+ * job of a trap stands, except that a cleaning replaces a skip.
+ *
+ * @type {(state: object) => import('../../api/types').TrapJob[]}
+ */
+export const selectJobs = createSelector(
+  [state => state.cache.jobs, selectQueueEntries],
+  (cachedJobs, entries) => {
+    const jobsByTrap = new Map();
+    for (const job of [...cachedJobs, ...listQueuedJobs(entries, 'waiting')]) {
+      const key = `${job.requestId}:${job.trapId}`;
+      const earlierJob = jobsByTrap.get(key);
+      if (
+        !earlierJob ||
+        (earlierJob.status === 'skipped' && job.status === 'cleaned')
+      ) {
+        jobsByTrap.set(key, job);
+      }
+    }
+    return sortByLatest([...jobsByTrap.values()], job => job.cleanedAt);
+  },
+);
+
+/** The queued jobs that the server refused. They count in no total. */
+export const selectRefusedJobs = createSelector([selectQueueEntries], entries =>
+  listQueuedJobs(entries, 'failed'),
+);
+
+export function selectTanker(state) {
+  return selectUser(state)?.tanker ?? null;
+}
+
+/** The cleaned jobs on the crew's tanker that are on no ticket. */
+export const selectLoadJobs = createSelector(
+  [selectJobs, state => selectTanker(state)?.id],
+  (jobs, tankerId) =>
+    jobs.filter(
+      job =>
+        job.status === 'cleaned' && job.tankerId === tankerId && !job.ticketId,
+    ),
+);
+
+/** The number of refused jobs whose waste may be in the tanker. */
+export function selectRefusedCleaningCount(state) {
+  return selectRefusedJobs(state).filter(job => job.status === 'cleaned')
+    .length;
+}

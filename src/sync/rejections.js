@@ -1,0 +1,34 @@
+import {selectUnresolvedRejections} from '../store/selectors/tickets';
+import {selectUserId} from '../store/slices/session';
+import {
+  announceRejection,
+  selectIsRejectionAnnounced,
+} from '../store/slices/settings';
+
+/** Announces a rejected ticket unless a push or a refresh has already done so. */
+export function announceRejectionOnce({ticketId, ticketNumber, rejectReason}) {
+  return (dispatch, getState) => {
+    const userId = selectUserId(getState());
+    if (!selectIsRejectionAnnounced(getState(), {userId, ticketId})) {
+      dispatch(
+        announceRejection({userId, ticketId, ticketNumber, rejectReason}),
+      );
+    }
+  };
+}
+
+export function announceCachedRejections() {
+  return (dispatch, getState) => {
+    for (const {id, number, rejectReason} of selectUnresolvedRejections(
+      getState(),
+    )) {
+      dispatch(
+        announceRejectionOnce({
+          ticketId: id,
+          ticketNumber: number,
+          rejectReason,
+        }),
+      );
+    }
+  };
+}

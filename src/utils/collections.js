@@ -1,0 +1,44 @@
+export function compareValues(a, b) {
+  if (a === b) {
+    return 0;
+  }
+  return a < b ? -1 : 1;
+}
+
+/** Returns a copy in ascending order. `getNumber` runs once per item and may return an infinity. */
+export function sortByNumber(items, getNumber) {
+  return items
+    .map(item => ({item, number: getNumber(item)}))
+    .sort((a, b) => a.number - b.number || 0)
+    .map(({item}) => item);
+}
+
+export function sortByEarliest(items, getTimestamp) {
+  return sortByNumber(items, item => Date.parse(getTimestamp(item)));
+}
+
+export function sortByLatest(items, getTimestamp) {
+  return sortByNumber(items, item => -Date.parse(getTimestamp(item)));
+}
+
+/** Returns a Map from each key to its items, in their original order. */
+export function groupBy(items, getKey) {
+  const groups = new Map();
+  for (const item of items) {
+    const key = getKey(item);
+    const group = groups.get(key);
+    if (group) {
+      group.push(item);
+    } else {
+      groups.set(key, [item]);
+    }
+  }
+  return groups;
+}
+
+/** Keeps the first record of each id. */
+export function uniqueById(records) {
+  return [...groupBy(records, record => record.id).values()].map(
+    ([first]) => first,
+  );
+}
