@@ -7,6 +7,7 @@ export const colors = {
   outline: '#5C5A54',
   text: '#F3EFE0',
   textMuted: '#A9A69B',
+  textDisabled: '#85837A',
   primary: '#25C088',
   onPrimary: '#06100A',
   info: '#5BAAFB',
@@ -38,7 +39,13 @@ export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32};
 export const radii = {plate: 6, field: 12, card: 16, sheet: 24, full: 999};
 
 // Users wear gloves, so no touch target is smaller than sizes.touchTarget.
-export const sizes = {control: 56, touchTarget: 48, iconTile: 44};
+export const sizes = {
+  control: 56,
+  touchTarget: 48,
+  iconTile: 44,
+  photoTile: 96,
+  tabButtonOverhang: 26,
+};
 
 export const fontFamilies = {
   regular: 'PlusJakartaSans-Regular',

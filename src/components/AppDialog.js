@@ -1,0 +1,77 @@
+import {useTranslation} from 'react-i18next';
+import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {Dialog, Portal} from 'react-native-paper';
+import {colors, radii, spacing} from '../theme';
+import {AppText} from './AppText';
+import {Button} from './Button';
+import {ErrorBanner} from './ErrorBanner';
+import {Column, Row} from './Layout';
+
+/**
+ * A dialog that is open while it is mounted and stays above the keyboard.
+ *
+ * @param {object} props
+ * @param {object} [props.confirmButton] Props of the main Button.
+ * @param {boolean} [props.hasInput] Ignores taps outside the dialog, which would lose typed text.
+ */
+export function AppDialog({
+  title,
+  message,
+  error,
+  confirmButton,
+  dismissLabel,
+  hasInput,
+  onDismiss,
+  children,
+}) {
+  const {t} = useTranslation();
+  return (
+    <Portal>
+      <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
+        <View style={styles.container}>
+          <Dialog
+            visible
+            dismissable={!hasInput}
+            dismissableBackButton
+            onDismiss={onDismiss}
+            style={styles.dialog}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.content}>
+              <AppText role="heading" variant="heading">
+                {title}
+              </AppText>
+              {Boolean(message) && <AppText tone="neutral">{message}</AppText>}
+              {children}
+            </ScrollView>
+            <Column gap="md" style={styles.actions}>
+              <ErrorBanner error={error} />
+              <Row>
+                <Button
+                  variant="neutral"
+                  label={dismissLabel ?? t('common.cancel')}
+                  isFlexible={!confirmButton}
+                  onPress={onDismiss}
+                />
+                {confirmButton && <Button isFlexible {...confirmButton} />}
+              </Row>
+            </Column>
+          </Dialog>
+        </View>
+      </KeyboardAvoidingView>
+    </Portal>
+  );
+}
+
+const styles = StyleSheet.create({
+  container: {flex: 1},
+  dialog: {
+    maxHeight: '96%',
+    marginHorizontal: spacing.lg,
+    marginVertical: 0,
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
+  content: {gap: spacing.md, paddingHorizontal: spacing.lg},
+  actions: {padding: spacing.lg},
+});

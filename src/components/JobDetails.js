@@ -1,0 +1,61 @@
+import {PHOTO_KINDS} from '@trapline/domain';
+import {useTranslation} from 'react-i18next';
+import {useNow} from '../hooks/useNow';
+import {formatDayAndTime, joinDetails} from '../utils/format';
+import {filterPhotosByKind} from '../utils/photos';
+import {AppText} from './AppText';
+import {Card} from './Card';
+import {DetailList} from './DetailList';
+import {JobEvidence} from './JobEvidence';
+import {Column} from './Layout';
+import {Litres} from './Litres';
+import {PhotoGrid} from './PhotoGrid';
+import {TrapFillGauge} from './TrapFillGauge';
+
+/** @param {{job: import('../api/types').TrapJob}} props */
+export function JobDetails({job}) {
+  const {t} = useTranslation();
+  const now = useNow();
+  const album = {
+    title: joinDetails(job.entityName, job.trapLabel),
+    photos: job.photos,
+  };
+  return (
+    <>
+      {job.status === 'cleaned' && (
+        <Card>
+          <Column>
+            <AppText variant="caption" tone="neutral">
+              {t('cleaning.volume')}
+            </AppText>
+            <Litres value={job.volumeL} variant="display" />
+          </Column>
+          <TrapFillGauge volumeL={job.volumeL} capacityL={job.trapCapacityL} />
+          <JobEvidence job={job} />
+        </Card>
+      )}
+      <DetailList
+        rows={[
+          [t('job.skipReason'), job.skipReason],
+          [t('job.recordedAt'), formatDayAndTime(job.cleanedAt, now)],
+          [t('job.recordedBy'), job.performedByName],
+          [
+            t('cleaning.condition'),
+            job.condition && t(`conditions.${job.condition}`),
+          ],
+          [t('cleaning.customerName'), job.ackName],
+          [t('job.notes'), job.notes],
+          [t('job.correctionReason'), job.correctionReason],
+        ]}
+      />
+      {PHOTO_KINDS.map(kind => (
+        <PhotoGrid
+          key={kind}
+          title={t(`photos.kinds.${kind}`)}
+          photos={filterPhotosByKind(job.photos, kind)}
+          album={album}
+        />
+      ))}
+    </>
+  );
+}

@@ -1,0 +1,8 @@
+import {useSelector} from 'react-redux';
+import {selectIsOnline} from '../store/slices/connection';
+import {Button} from './Button';
+
+/** A Button that is disabled while the server is unreachable. Its screen also shows OfflineBanner. */
+export function OnlineButton(buttonProps) {
+  return <Button {...buttonProps} isDisabled={!useSelector(selectIsOnline)} />;
+}

@@ -1,0 +1,5 @@
+import {useServices} from '../services/useServices';
+
+export function useIsRtl() {
+  return useServices().locale.isRtlLayout();
+}

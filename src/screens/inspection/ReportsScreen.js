@@ -1,0 +1,136 @@
+import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
+import {CacheGate} from '../../components/CacheGate';
+import {EmptyState} from '../../components/EmptyState';
+import {TabHeader} from '../../components/Headers';
+import {
+  CalendarIcon,
+  ClipboardCheckIcon,
+  FilePenLineIcon,
+} from '../../components/icons';
+import {IconTile} from '../../components/IconTile';
+import {ListRow} from '../../components/ListRow';
+import {Screen} from '../../components/Screen';
+import {SectionList} from '../../components/SectionList';
+import {StatusChip} from '../../components/StatusChip';
+import {SyncBadge} from '../../components/SyncBadge';
+import {useLastSyncText} from '../../hooks/useLastSyncText';
+import {useNow, useToday} from '../../hooks/useNow';
+import {formatNumber} from '../../languages/i18n';
+import {selectInspectionDraftContexts} from '../../store/selectors/drafts';
+import {
+  selectFollowUps,
+  selectOwnInspections,
+} from '../../store/selectors/inspections';
+import {addDays} from '../../utils/dates';
+import {formatDayAndTime, joinDetails} from '../../utils/format';
+import {describeFollowUp} from './describeFollowUp';
+import {InspectionRow} from './InspectionRow';
+
+const FOLLOW_UP_NOTICE_DAYS = 7;
+
+function DraftRow({context: {entity}, onPress}) {
+  return (
+    <ListRow
+      hasChevron
+      leading={<IconTile icon={FilePenLineIcon} tone="info" />}
+      title={entity.name}
+      subtitle={joinDetails(entity.area, entity.licenceNo)}
+      onPress={onPress}
+    />
+  );
+}
+
+function FollowUpRow({followUp: {entity, inspection}, onPress}) {
+  const today = useToday();
+  return (
+    <ListRow
+      hasChevron
+      leading={
+        <IconTile
+          icon={CalendarIcon}
+          tone={inspection.followUpDate <= today ? 'warning' : 'neutral'}
+        />
+      }
+      title={entity.name}
+      subtitle={describeFollowUp(inspection.followUpDate, today)}
+      trailing={<StatusChip status={inspection.result} />}
+      onPress={onPress}
+    />
+  );
+}
+
+export function ReportsScreen({navigation}) {
+  const {t} = useTranslation();
+  const now = useNow();
+  const lastDueDate = addDays(useToday(), FOLLOW_UP_NOTICE_DAYS);
+  const draftContexts = useSelector(selectInspectionDraftContexts);
+  const followUps = useSelector(selectFollowUps).filter(
+    ({inspection}) => inspection.followUpDate <= lastDueDate,
+  );
+  const inspections = useSelector(selectOwnInspections);
+
+  const sections = [
+    {
+      key: 'drafts',
+      items: draftContexts.map(context => ({id: context.entity.id, context})),
+      renderItem: ({context}) => (
+        <DraftRow
+          context={context}
+          onPress={() => navigation.navigate('InspectionForm', context)}
+        />
+      ),
+    },
+    {
+      key: 'followUps',
+      items: followUps.map(followUp => ({id: followUp.entity.id, followUp})),
+      renderItem: ({id, followUp}) => (
+        <FollowUpRow
+          followUp={followUp}
+          onPress={() => navigation.navigate('EntityDetail', {entityId: id})}
+        />
+      ),
+    },
+    {
+      key: 'submitted',
+      items: inspections,
+      renderItem: inspection => (
+        <InspectionRow
+          inspection={inspection}
+          title={inspection.entityName}
+          subtitle={formatDayAndTime(inspection.inspectedAt, now)}
+        />
+      ),
+    },
+  ].map(section => ({
+    ...section,
+    isGrouped: true,
+    title: t(`reports.sections.${section.key}`),
+    detail: formatNumber(section.items.length),
+  }));
+
+  return (
+    <Screen
+      isScrollable={false}
+      header={
+        <TabHeader
+          title={t('reports.title')}
+          subtitle={useLastSyncText()}
+          trailing={<SyncBadge />}
+        />
+      }>
+      <SectionList
+        sections={sections}
+        placeholder={
+          <CacheGate>
+            <EmptyState
+              icon={ClipboardCheckIcon}
+              title={t('reports.emptyTitle')}
+              message={t('reports.emptyMessage')}
+            />
+          </CacheGate>
+        }
+      />
+    </Screen>
+  );
+}
