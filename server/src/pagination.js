@@ -25,7 +25,7 @@ export function decodeCursor(cursor) {
   if (!isTimestamp(cursorTime) || !isUuid(cursorId)) {
     throw createCursorError(cursor);
   }
-  return {cursorTime, cursorId};
+  return {cursorTime: new Date(cursorTime), cursorId};
 }
 
 const CURSOR_ROW = sql`(${sql.placeholder('cursorTime')}, ${sql.placeholder('cursorId')})`;

@@ -4,7 +4,7 @@ import {ApiError} from '../errors.js';
 import {isCalendarDate, isTimestamp, isUuid} from '../formats.js';
 import {MAX_PHOTO_BYTES} from '../limits.js';
 
-export const OPENAPI_PATH = fileURLToPath(
+const OPENAPI_PATH = fileURLToPath(
   new URL('../../openapi.yaml', import.meta.url),
 );
 

@@ -120,6 +120,10 @@ export async function getRecord(actor, path, query) {
   return response.body;
 }
 
+export function getRequest({driver, request}) {
+  return getRecord(driver, `/requests/${request.id}`);
+}
+
 export async function listIds(actor, path, query) {
   const {items} = await getRecord(actor, path, query);
   return items.map(item => item.id);
@@ -214,6 +218,21 @@ export async function arrangeApprovedTicket(
 ) {
   const scenario = await arrangeTicket(testApp, options);
   return {...scenario, ticket: await approveTicket(scenario, measurement)};
+}
+
+const TRANSITIONS_BY_STATUS = {
+  pending: [],
+  approved: [approveTicket],
+  rejected: [rejectTicket],
+  discharged: [approveTicket, dischargeTicket],
+};
+
+export async function arrangeTicketWithStatus(testApp, status) {
+  const scenario = await arrangeTicket(testApp);
+  for (const applyTransition of TRANSITIONS_BY_STATUS[status]) {
+    scenario.ticket = await applyTransition(scenario);
+  }
+  return scenario;
 }
 
 /** Arranges an issued invoice. The database needs a tariff for grade B. */

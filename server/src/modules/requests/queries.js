@@ -2,6 +2,7 @@ import {
   and,
   desc,
   eq,
+  exists,
   gte,
   inArray,
   isNull,
@@ -121,9 +122,8 @@ export async function lockTicketRequests(tx, ticketId) {
   return rows.map(row => row.id);
 }
 
-/** Updates the collected requests that have no undischarged job. Returns their ids. */
-export async function markRequestsDischarged(tx, requestIds) {
-  const undischargedJobs = tx
+function selectCleanedJobs(tx, condition) {
+  return tx
     .select({id: trapJobs.id})
     .from(trapJobs)
     .leftJoin(tickets, eq(tickets.id, trapJobs.ticketId))
@@ -132,9 +132,16 @@ export async function markRequestsDischarged(tx, requestIds) {
         eq(trapJobs.requestId, requests.id),
         isNull(trapJobs.replacedAt),
         eq(trapJobs.status, 'cleaned'),
-        isNull(tickets.dischargedAt),
+        condition,
       ),
     );
+}
+
+/**
+ * Updates those of `requestIds` that are collected and have cleaned jobs, all of
+ * them discharged. Returns their ids.
+ */
+export async function markRequestsDischarged(tx, requestIds) {
   const rows = await tx
     .update(requests)
     .set({status: 'discharged'})
@@ -142,7 +149,8 @@ export async function markRequestsDischarged(tx, requestIds) {
       and(
         inArray(requests.id, requestIds),
         eq(requests.status, 'collected'),
-        notExists(undischargedJobs),
+        exists(selectCleanedJobs(tx)),
+        notExists(selectCleanedJobs(tx, isNull(tickets.dischargedAt))),
       ),
     )
     .returning({id: requests.id});

@@ -102,15 +102,21 @@ export async function startRequest(db, {user, requestId, startedAt, now}) {
   return getRequest(db, {user, requestId, now});
 }
 
+async function dischargeCompletedRequests(tx, {user, requestIds, now}) {
+  for (const requestId of await markRequestsDischarged(tx, requestIds)) {
+    await auditStatusChange(tx, {user, requestId, status: 'discharged', now});
+  }
+}
+
 /**
- * Updates a locked request after a job is added. `jobTimes` holds the cleanedAt
- * of each of its current jobs. A discharged request returns to collected when
- * a cleaning replaces one of its skips.
+ * Updates a locked request after `job` is added to its `otherJobs`. A discharged
+ * request returns to collected when a cleaning replaces one of its skips.
  */
 export async function updateRequestProgress(
   tx,
-  {user, request, trapCount, jobTimes, now},
+  {user, request, trapCount, job, otherJobs, now},
 ) {
+  const jobTimes = [job, ...otherJobs].map(({cleanedAt}) => cleanedAt);
   const status = deriveRequestStatus({
     status: 'in_progress',
     trapCount,
@@ -127,13 +133,15 @@ export async function updateRequestProgress(
   if (status !== request.status) {
     await auditStatusChange(tx, {user, requestId: request.id, status, now});
   }
+  // The last trap can be skipped after all the cleaned jobs were discharged.
+  if (status === 'collected' && job.status === 'skipped') {
+    await dischargeCompletedRequests(tx, {user, requestIds: [request.id], now});
+  }
 }
 
 /** Discharges each collected request whose last undischarged jobs were on the ticket. */
 export async function dischargeTicketRequests(tx, {user, ticketId, now}) {
   // The locks let the second of two concurrent discharges see the first.
   const requestIds = await lockTicketRequests(tx, ticketId);
-  for (const requestId of await markRequestsDischarged(tx, requestIds)) {
-    await auditStatusChange(tx, {user, requestId, status: 'discharged', now});
-  }
+  await dischargeCompletedRequests(tx, {user, requestIds, now});
 }

@@ -99,12 +99,12 @@ async function recordJob(tx, {user, body, now}) {
   if (isCleaning) {
     await advanceLastCleanedAt(tx, trap.id, cleanedAt);
   }
-  const otherJobs = jobs.filter(job => job !== previousJob);
   await updateRequestProgress(tx, {
     user,
     request,
     trapCount: trapRows.length,
-    jobTimes: [cleanedAt, ...otherJobs.map(job => job.cleanedAt)],
+    job: {status: body.status, cleanedAt},
+    otherJobs: jobs.filter(job => job !== previousJob),
     now,
   });
 }
