@@ -21,6 +21,12 @@ export function requireApiKey(db) {
   };
 }
 
+function ignoreClientAbort(error) {
+  if (error.code !== 'ERR_STREAM_PREMATURE_CLOSE') {
+    throw error;
+  }
+}
+
 /** Returns the routes under /admin. Mount them after `requireApiKey`. */
 export function createAdminRouter({db, config}) {
   const router = Router();
@@ -44,7 +50,7 @@ export function createAdminRouter({db, config}) {
     const {from, to, days} = req.query;
     await writeExport(db, {...getCallOptions(req), from, to, days}, () =>
       res.attachment(`${req.params.resource}.csv`),
-    );
+    ).catch(ignoreClientAbort);
   });
 
   router.post('/requests/:externalReference/cancel', async (req, res) => {

@@ -3,11 +3,12 @@ import {rename, rm} from 'node:fs/promises';
 import path from 'node:path';
 import {Option} from 'commander';
 
+const IS_NPM_SCRIPT = process.env.npm_lifecycle_event === 'admin';
+
 /** Resolves a path from the directory where the command was typed. */
 export function resolveUserPath(filePath) {
   // npm runs a script in its package directory and keeps the original in INIT_CWD.
-  const isNpmScript = process.env.npm_lifecycle_event === 'admin';
-  return path.resolve(isNpmScript ? process.env.INIT_CWD : '.', filePath);
+  return path.resolve(IS_NPM_SCRIPT ? process.env.INIT_CWD : '.', filePath);
 }
 
 export function createOutputOption() {
@@ -17,6 +18,14 @@ export function createOutputOption() {
   ).argParser(resolveUserPath);
 }
 
+function hasRedirectedNpmBanner() {
+  return (
+    IS_NPM_SCRIPT &&
+    process.env.npm_config_loglevel !== 'silent' &&
+    !process.stdout.isTTY
+  );
+}
+
 /**
  * Calls `writeContent(openOutput)` for `outputPath`, or for standard output
  * when it is undefined. A failure leaves no partial file.
@@ -24,6 +33,11 @@ export function createOutputOption() {
 export async function writeOutput(outputPath, writeContent) {
   if (outputPath === undefined) {
     await writeContent(() => process.stdout);
+    if (hasRedirectedNpmBanner()) {
+      console.error(
+        'warning: npm prints its own lines before the CSV; use --output <file> or "npm run --silent"',
+      );
+    }
     return;
   }
   const temporaryPath = `${outputPath}.${process.pid}.tmp`;
