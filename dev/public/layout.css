@@ -34,7 +34,8 @@ body {
   flex: none;
   box-sizing: content-box;
   width: 390px;
-  height: 844px;
+  /* Shorter in a low window, so that the tab bar stays in view. */
+  height: clamp(568px, 100vh - 52px, 844px);
   border: 10px solid #050505;
   border-radius: 56px;
   background: #121212;
@@ -73,7 +74,7 @@ body {
 /* The panel scrolls beside the phone. */
 @media (width > 800px) {
   .panel {
-    max-height: max(864px, 100vh - 32px);
+    max-height: max(588px, 100vh - 32px);
     overflow-y: auto;
     scrollbar-width: thin;
   }

@@ -8,6 +8,14 @@ require('intl-pluralrules');
 
 setUpTests();
 
+// @react-navigation/stack causes this warning on import, once per test file.
+const printWarning = console.warn;
+console.warn = (message, ...args) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated')) {
+    printWarning(message, ...args);
+  }
+};
+
 // Queries wait for responses from a real server.
 configure({asyncUtilTimeout: 10_000});
 

@@ -1,39 +1,39 @@
 import {
-  act,
   renderAsync,
   screen,
   userEvent,
   waitFor,
 } from '@testing-library/react-native';
+import {useLayoutEffect} from 'react';
 import {Toast} from 'toastify-react-native';
 import {createFakeServices} from '../../dev/fakes';
 import {App} from '../../src/App';
 import {startAppProcess} from './appProcess';
 import {SAFE_AREA_METRICS} from './systemEvents';
 
-let runningProcess = null;
+let currentRender = null;
+
+/** Kills the process on unmount, which Testing Library also does after each test. */
+function AppProcess({services, kill}) {
+  useLayoutEffect(
+    () => () => {
+      kill();
+      // A visible toast has a timer that unmounting does not clear.
+      Toast.hide();
+    },
+    [kill],
+  );
+  return <App services={services} safeAreaMetrics={SAFE_AREA_METRICS} />;
+}
 
 async function killApp() {
-  if (runningProcess) {
-    runningProcess.kill();
-    runningProcess = null;
-    await act(async () => Toast.hide());
-    await screen.unmountAsync();
-  }
+  await currentRender?.unmountAsync();
 }
 
 async function launchApp(fakes) {
   await killApp();
-  runningProcess = startAppProcess(fakes);
-  await renderAsync(
-    <App
-      services={runningProcess.services}
-      safeAreaMetrics={SAFE_AREA_METRICS}
-    />,
-  );
+  currentRender = await renderAsync(<AppProcess {...startAppProcess(fakes)} />);
 }
-
-afterEach(killApp);
 
 export async function submitSignInForm(user, {username, password}) {
   await user.paste(await screen.findByLabelText('User name'), username);
