@@ -42,6 +42,10 @@ describe('CSV', () => {
       'a quoted title',
       '"Registry; March";;\n"licenceNo";"area";"name"\n0412;;Café\n',
     ],
+    [
+      'a title of two lines',
+      '"Registry\r\nMarch"\r\n\r\nlicenceNo,area,name\r\n0412,,Café\r\n',
+    ],
     ['a separator hint', 'sep=;\nlicenceNo;area;name\n0412;;Café\n'],
     ['empty rows', '\nlicenceNo,area,name\n\n  \n0412,,Café\n,,\n'],
     ['extra columns', 'x,name,area,licenceNo,x,\n1,Café,,0412,"a\nb",\n'],

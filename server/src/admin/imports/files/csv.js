@@ -20,6 +20,7 @@ const PARSER_OPTIONS = {
   relax_quotes: true,
   trim: true,
 };
+const NON_EMPTY_LINE = /[^\s,;].*/g;
 // With relax_quotes, a cell that opens a quote and does not close it keeps the
 // quote and absorbs the lines up to the next one.
 const UNCLOSED_QUOTE = /^"[^"]*[\r\n]/;
@@ -38,17 +39,23 @@ function decodeText(content, encoding) {
   }
 }
 
-/** Returns the best header under any delimiter, with that `delimiter`. */
+/** Returns the best header under any delimiter, with its `delimiter` and `lineNumber`. */
 function findDelimitedHeader(text, options) {
   const headers = DELIMITERS.flatMap(delimiter => {
-    const records = parse(text.slice(0, HEADER_SEARCH_LENGTH), {
+    const entries = parse(text.slice(0, HEADER_SEARCH_LENGTH), {
       ...PARSER_OPTIONS,
       delimiter,
+      info: true,
       skip_records_with_error: true,
       to: MAX_HEADER_ROW_NUMBER,
     });
+    const records = entries.map(({record}) => record);
     const header = findHeader(records, options);
-    return header ? [{...header, delimiter}] : [];
+    if (!header) {
+      return [];
+    }
+    const titleLineCount = entries[header.rowIndex - 1]?.info.lines ?? 0;
+    return [{...header, delimiter, lineNumber: titleLineCount + 1}];
   });
   return headers.sort(compareHeaders)[0];
 }
@@ -91,8 +98,12 @@ export function readCsv(content, options) {
   const header = findDelimitedHeader(text, options);
   assertValidHeader(header, options);
 
+  // Counting lines refuses an oversized file without parsing it.
+  assertRowCount(text.match(NON_EMPTY_LINE).length - header.lineNumber);
+
   const entries = [];
-  function collectRow(record, {records: rowNumber}) {
+  function collectRow(record, {records: recordCount}) {
+    const rowNumber = header.rowIndex + recordCount;
     if (record.some(cell => UNCLOSED_QUOTE.test(cell))) {
       throw createQuoteError(rowNumber);
     }
@@ -100,16 +111,19 @@ export function readCsv(content, options) {
     if (row) {
       const hasExtraValue = !isEmptyRecord(record.slice(header.record.length));
       entries.push({row, cellCount: record.length, hasExtraValue});
-      assertRowCount(entries.length);
     }
   }
 
   try {
-    const {delimiter} = header;
-    parse(text, {...PARSER_OPTIONS, delimiter, on_record: collectRow});
+    parse(text, {
+      ...PARSER_OPTIONS,
+      delimiter: header.delimiter,
+      from_line: header.lineNumber,
+      on_record: collectRow,
+    });
   } catch (error) {
     throw error instanceof CsvError
-      ? createQuoteError(error.records + 1)
+      ? createQuoteError(header.rowIndex + error.records + 1)
       : error;
   }
   return {header, rows: markShiftedRows(entries, header)};
