@@ -25,6 +25,11 @@ function assertValidInspection(body, inspectedAt, timeZone) {
   }
 }
 
+function buildChecklistRow(row, trapLabel) {
+  const {trapId, accessible, lidOk, fillPct, odour, recordsKept} = row;
+  return {trapId, trapLabel, accessible, lidOk, fillPct, odour, recordsKept};
+}
+
 // The phone's cache can be days old, so a row may name a trap that has since
 // been deactivated, or no trap for an entity that has since got one.
 function addTrapLabels(checklist, traps) {
@@ -43,11 +48,6 @@ function addTrapLabels(checklist, traps) {
     labelByTrapId.delete(row.trapId);
     return buildChecklistRow(row, trapLabel);
   });
-}
-
-function buildChecklistRow(row, trapLabel) {
-  const {trapId, accessible, lidOk, fillPct, odour, recordsKept} = row;
-  return {trapId, trapLabel, accessible, lidOk, fillPct, odour, recordsKept};
 }
 
 async function recordInspection(tx, {user, body, timeZone, now}) {

@@ -10,9 +10,9 @@ import {
   or,
   sql,
 } from 'drizzle-orm';
+import {aggregateJsonRows, createJsonRowsDecoder} from '../../db/jsonRows.js';
 import {
   defineFilteredQuery,
-  definePreparedQuery,
   inPlaceholderArray,
 } from '../../db/preparedQuery.js';
 import {
@@ -26,6 +26,13 @@ import {
 import {isBeforeCursor} from '../../pagination.js';
 import {getCrewDriverId} from '../auth/crew.js';
 import {ENTITY_SUMMARY_COLUMNS, TRAP_COLUMNS} from '../registry/queries.js';
+import {REQUEST_JOBS} from '../trapJobs/queries.js';
+
+const REQUEST_TRAPS = sql`(
+  select ${aggregateJsonRows(TRAP_COLUMNS, traps.label)}
+  from ${requestTraps} join ${traps} on ${traps.id} = ${requestTraps.trapId}
+  where ${requestTraps.requestId} = ${requests.id}
+)`.mapWith(createJsonRowsDecoder(TRAP_COLUMNS));
 
 const REQUEST_FILTERS = {
   id: eq(requests.id, sql.placeholder('id')),
@@ -62,6 +69,8 @@ const queryRequests = defineFilteredQuery(
         startedAt: requests.startedAt,
         collectedAt: requests.collectedAt,
         entity: ENTITY_SUMMARY_COLUMNS,
+        traps: REQUEST_TRAPS,
+        jobs: REQUEST_JOBS,
       })
       .from(requests)
       .innerJoin(entities, eq(entities.id, requests.entityId))
@@ -87,20 +96,6 @@ export async function lockRequest(tx, user, id) {
     ...getRequestScope(user),
   });
   return request;
-}
-
-const queryRequestTraps = definePreparedQuery('request_traps', db =>
-  db
-    .select({requestId: requestTraps.requestId, trap: TRAP_COLUMNS})
-    .from(requestTraps)
-    .innerJoin(traps, eq(traps.id, requestTraps.trapId))
-    .where(inPlaceholderArray(requestTraps.requestId, 'requestIds'))
-    .orderBy(traps.label),
-);
-
-/** Returns `{requestId, trap}` rows, by trap label. */
-export function findRequestTraps(db, requestIds) {
-  return queryRequestTraps(db, {requestIds});
 }
 
 export async function updateRequest(tx, requestId, values) {

@@ -6,33 +6,20 @@ import {resolvePhoneTime} from '../../time.js';
 import {requireRecord} from '../../validation.js';
 import {insertAuditEvent} from '../audit/queries.js';
 import {addTrapStatus} from '../registry/service.js';
-import {findRequestJobs} from '../trapJobs/queries.js';
 import {
   findRequests,
-  findRequestTraps,
   lockRequest,
   lockTicketRequests,
   markRequestsDischarged,
   updateRequest,
 } from './queries.js';
 
-async function addTrapsAndJobs(db, requests, now) {
-  const requestIds = requests.map(request => request.id);
-  const [trapRows, jobs] = await Promise.all([
-    findRequestTraps(db, requestIds),
-    findRequestJobs(db, requestIds),
-  ]);
-  return requests.map(request => {
-    const traps = trapRows
-      .filter(row => row.requestId === request.id)
-      .map(row => addTrapStatus(row.trap, now));
-    return {
-      ...request,
-      trapIds: traps.map(trap => trap.id),
-      traps,
-      jobs: jobs.filter(job => job.requestId === request.id),
-    };
-  });
+function addDerivedFields(request, now) {
+  return {
+    ...request,
+    trapIds: request.traps.map(trap => trap.id),
+    traps: request.traps.map(trap => addTrapStatus(trap, now)),
+  };
 }
 
 export async function listRequests(db, {user, query, now}) {
@@ -46,14 +33,12 @@ export async function listRequests(db, {user, query, now}) {
   const {items, nextCursor} = buildPage(rows, query.limit, request =>
     encodeCursor(request.scheduledAt, request.id),
   );
-  return {items: await addTrapsAndJobs(db, items, now), nextCursor};
+  return {items: items.map(item => addDerivedFields(item, now)), nextCursor};
 }
 
 export async function getRequest(db, {user, requestId, now}) {
-  const rows = await findRequests(db, user, {id: requestId, limit: 1});
-  requireRecord(rows[0], 'Request', requestId);
-  const [request] = await addTrapsAndJobs(db, rows, now);
-  return request;
+  const [request] = await findRequests(db, user, {id: requestId, limit: 1});
+  return addDerivedFields(requireRecord(request, 'Request', requestId), now);
 }
 
 /** Locks a request of the user's crew. Throws if it is absent or cancelled. */

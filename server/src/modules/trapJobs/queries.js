@@ -1,4 +1,5 @@
 import {and, desc, eq, inArray, isNull, or, sql} from 'drizzle-orm';
+import {aggregateJsonRows, createJsonRowsDecoder} from '../../db/jsonRows.js';
 import {
   defineFilteredQuery,
   inPlaceholderArray,
@@ -52,6 +53,18 @@ const JOB_COLUMNS = {
   receivedAt: trapJobs.receivedAt,
 };
 
+/**
+ * A column for a query that joins requests and entities. It leaves out each
+ * skip that a cleaning has replaced.
+ */
+export const REQUEST_JOBS = sql`(
+  select ${aggregateJsonRows(JOB_COLUMNS, desc(trapJobs.cleanedAt))}
+  from ${trapJobs}
+  join ${traps} on ${traps.id} = ${trapJobs.trapId}
+  join ${users} on ${users.id} = ${trapJobs.performedBy}
+  where ${trapJobs.requestId} = ${requests.id} and ${trapJobs.replacedAt} is null
+)`.mapWith(createJsonRowsDecoder(JOB_COLUMNS));
+
 const IS_ON_CREW_TANKER = eq(trapJobs.tankerId, sql.placeholder('tankerId'));
 
 // A tanker that moves to another company takes no job along.
@@ -65,10 +78,6 @@ function hasCompanyRequest(condition) {
 
 const JOB_FILTERS = {
   ids: inPlaceholderArray(trapJobs.id, 'ids'),
-  requestIds: and(
-    inPlaceholderArray(trapJobs.requestId, 'requestIds'),
-    isNull(trapJobs.replacedAt),
-  ),
   isCrewJob: hasCompanyRequest(
     or(IS_ON_CREW_TANKER, eq(requests.driverId, sql.placeholder('driverId'))),
   ),
@@ -107,11 +116,6 @@ export function findJobs(db, ids) {
 export async function findJob(db, id) {
   const [job] = await findJobs(db, [id]);
   return job;
-}
-
-/** Leaves out each skip that a cleaning has replaced. */
-export function findRequestJobs(db, requestIds) {
-  return queryJobs(db, {requestIds, limit: null});
 }
 
 export function findTankerLoad(db, user, page) {

@@ -3,6 +3,17 @@ import {ApiError} from '../../errors.js';
 import {assertValidVolume, requireText} from '../../validation.js';
 import {isCompanyTanker} from './queries.js';
 
+export function requireRequestTrap(traps, {requestId, trapId}) {
+  const trap = traps.find(({id}) => id === trapId);
+  if (!trap) {
+    throw new ApiError(
+      'invalid_trap',
+      `trapId ${trapId} is not a trap of request ${requestId}`,
+    );
+  }
+  return trap;
+}
+
 export function assertTrapVolume(volumeL, capacityL) {
   assertValidVolume(volumeL, 'volumeL');
   const maxVolumeL = getMaxTrapVolume(capacityL);
