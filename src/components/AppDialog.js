@@ -1,10 +1,11 @@
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, ScrollView, StyleSheet, View} from 'react-native';
+import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {Dialog, Portal} from 'react-native-paper';
 import {colors, radii, spacing} from '../theme';
 import {AppText} from './AppText';
 import {Button} from './Button';
 import {ErrorBanner} from './ErrorBanner';
+import {FormScrollView} from './FormScrollView';
 import {Column, Row} from './Layout';
 
 /**
@@ -21,6 +22,7 @@ export function AppDialog({
   confirmButton,
   dismissLabel,
   hasInput,
+  submitCount,
   onDismiss,
   children,
 }) {
@@ -35,15 +37,15 @@ export function AppDialog({
             dismissableBackButton
             onDismiss={onDismiss}
             style={styles.dialog}>
-            <ScrollView
-              keyboardShouldPersistTaps="handled"
-              contentContainerStyle={styles.content}>
+            <FormScrollView
+              submitCount={submitCount}
+              contentStyle={styles.content}>
               <AppText role="heading" variant="heading">
                 {title}
               </AppText>
               {Boolean(message) && <AppText tone="neutral">{message}</AppText>}
               {children}
-            </ScrollView>
+            </FormScrollView>
             <Column gap="md" style={styles.actions}>
               <ErrorBanner error={error} />
               <Row>
@@ -72,6 +74,10 @@ const styles = StyleSheet.create({
     borderRadius: radii.sheet,
     backgroundColor: colors.surface,
   },
-  content: {gap: spacing.md, paddingHorizontal: spacing.lg},
+  content: {
+    gap: spacing.md,
+    paddingTop: spacing.xl,
+    paddingHorizontal: spacing.lg,
+  },
   actions: {padding: spacing.lg},
 });

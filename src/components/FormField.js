@@ -2,11 +2,11 @@ import {StyleSheet, View} from 'react-native';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {colors, radii, sizes, spacing} from '../theme';
 import {AppText} from './AppText';
-import {useInvalidFieldRef} from './FormScrollView';
+import {useFieldRef} from './FormScrollView';
 
 /** Puts a label above a control and its error below. */
-export function FormField({label, error, style, children}) {
-  const fieldRef = useInvalidFieldRef(Boolean(error));
+export function FormField({label, error, isFocused, style, children}) {
+  const fieldRef = useFieldRef({hasError: Boolean(error), isFocused});
   useAnnouncement(error);
   return (
     <View ref={fieldRef} collapsable={false} style={[styles.field, style]}>

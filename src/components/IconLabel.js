@@ -1,16 +1,16 @@
 import {StyleSheet} from 'react-native';
-import {colors} from '../theme';
+import {toneColors} from '../theme';
 import {AppText} from './AppText';
 import {Row} from './Layout';
 
-export function IconLabel({icon: Icon, label}) {
+export function IconLabel({icon: Icon, label, tone = 'neutral'}) {
   return (
     <Row style={styles.row}>
-      <Icon size={16} color={colors.textMuted} />
+      <Icon size={16} color={toneColors[tone]} />
       <AppText
         variant="caption"
-        tone="neutral"
-        numberOfLines={1}
+        tone={tone}
+        numberOfLines={2}
         style={styles.label}>
         {label}
       </AppText>

@@ -48,14 +48,17 @@ export function JobDetails({job}) {
           [t('job.correctionReason'), job.correctionReason],
         ]}
       />
-      {PHOTO_KINDS.map(kind => (
-        <PhotoGrid
-          key={kind}
-          title={t(`photos.kinds.${kind}`)}
-          photos={filterPhotosByKind(job.photos, kind)}
-          album={album}
-        />
-      ))}
+      <Row isTopAligned>
+        {PHOTO_KINDS.map(kind => (
+          <PhotoGrid
+            key={kind}
+            isFlexible
+            title={t(`photos.kinds.${kind}`)}
+            photos={filterPhotosByKind(job.photos, kind)}
+            album={album}
+          />
+        ))}
+      </Row>
     </>
   );
 }

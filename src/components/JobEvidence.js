@@ -1,7 +1,8 @@
 import {listJobEvidence} from '../utils/jobEvidence';
-import {Chip} from './Chip';
+import {IconLabel} from './IconLabel';
 import {
   CircleXIcon,
+  ClipboardListIcon,
   CloudUploadIcon,
   MapPinOffIcon,
   NfcIcon,
@@ -12,7 +13,7 @@ import {Row} from './Layout';
 
 const EVIDENCE_STYLES = {
   tagRead: {tone: 'primary', icon: NfcIcon},
-  chosenFromList: {tone: 'neutral'},
+  chosenFromList: {tone: 'neutral', icon: ClipboardListIcon},
   offSite: {tone: 'warning', icon: MapPinOffIcon},
   overCapacity: {tone: 'warning', icon: TriangleAlertIcon},
   corrected: {tone: 'warning', icon: PencilIcon},
@@ -27,9 +28,9 @@ export function JobEvidence({job}) {
     return null;
   }
   return (
-    <Row gap="sm" isWrapping>
+    <Row isWrapping>
       {evidence.map(({type, label}) => (
-        <Chip key={type} label={label} {...EVIDENCE_STYLES[type]} />
+        <IconLabel key={type} label={label} {...EVIDENCE_STYLES[type]} />
       ))}
     </Row>
   );

@@ -2,7 +2,14 @@ import {StyleSheet, View} from 'react-native';
 import {spacing} from '../theme';
 
 /** Lays its children out horizontally, centred on the cross axis. `gap` is a key of `spacing`. */
-export function Row({gap = 'md', isSpread, isWrapping, style, ...viewProps}) {
+export function Row({
+  gap = 'md',
+  isSpread,
+  isWrapping,
+  isTopAligned,
+  style,
+  ...viewProps
+}) {
   return (
     <View
       style={[
@@ -10,6 +17,7 @@ export function Row({gap = 'md', isSpread, isWrapping, style, ...viewProps}) {
         {columnGap: spacing[gap]},
         isSpread && styles.spread,
         isWrapping && styles.wrapping,
+        isTopAligned && styles.topAligned,
         style,
       ]}
       {...viewProps}
@@ -31,5 +39,6 @@ const styles = StyleSheet.create({
   row: {flexDirection: 'row', alignItems: 'center'},
   spread: {justifyContent: 'space-between'},
   wrapping: {flexWrap: 'wrap', rowGap: spacing.sm},
+  topAligned: {alignItems: 'flex-start'},
   flexible: {flex: 1},
 });

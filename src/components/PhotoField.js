@@ -28,7 +28,7 @@ export function PhotoField({draft, kind, subject, ...fieldProps}) {
             key={photo.id}
             photo={photo}
             album={{title: subject, photos, draftKey: draft.key}}
-            style={styles.thumbnail}
+            style={[styles.thumbnail, styles.narrow]}
           />
         ))}
         {canAddPhoto(draft.photos, kind) && (
@@ -43,6 +43,7 @@ export function PhotoField({draft, kind, subject, ...fieldProps}) {
             }
             style={[
               styles.addTile,
+              photos.length > 0 && styles.narrow,
               Boolean(fieldProps.error) && styles.invalid,
             ]}>
             <AddIcon size={24} color={colors.primary} />
@@ -59,7 +60,8 @@ export function PhotoField({draft, kind, subject, ...fieldProps}) {
 }
 
 const styles = StyleSheet.create({
-  thumbnail: {flexGrow: 1, flexBasis: 80, maxWidth: 116},
+  thumbnail: {flexGrow: 1, flexBasis: 80},
+  narrow: {maxWidth: 116},
   addTile: {
     flexGrow: 1,
     flexBasis: sizes.touchTarget,

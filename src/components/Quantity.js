@@ -12,7 +12,9 @@ export function Quantity({
   return (
     <AppText variant={variant} maxFontSizeMultiplier={1.2} {...textProps}>
       {prefix && (
-        <AppText variant={affixVariant} tone="neutral">{`${prefix} `}</AppText>
+        <AppText
+          variant={affixVariant}
+          tone="neutral">{`${prefix}\u2002`}</AppText>
       )}
       {value}
       {unit && (

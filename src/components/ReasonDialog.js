@@ -11,7 +11,7 @@ import {TextField} from './TextField';
 export function ReasonDialog({presets, onConfirm, ...dialogProps}) {
   const {t} = useTranslation();
   const [reason, setReason] = useState('');
-  const {visibleErrors, validateForm} = useFormErrors({
+  const {visibleErrors, submitCount, validateForm} = useFormErrors({
     reason: isBlank(reason) && t('errors.reason_required'),
   });
 
@@ -27,6 +27,7 @@ export function ReasonDialog({presets, onConfirm, ...dialogProps}) {
     <ConfirmDialog
       {...dialogProps}
       hasInput
+      submitCount={submitCount}
       validateForm={validateForm}
       onConfirm={() => onConfirm(reason.trim())}>
       <Row gap="sm" isWrapping role="radiogroup">

@@ -22,7 +22,7 @@ export function TextField({
   const isRtl = useIsRtl();
   const [isFocused, setIsFocused] = useState(false);
   return (
-    <FormField label={label} error={error}>
+    <FormField label={label} error={error} isFocused={isFocused}>
       <View style={getControlStyle({isFocused, hasError: Boolean(error)})}>
         {Icon && <Icon size={20} color={colors.textMuted} />}
         <TextInput

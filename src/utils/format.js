@@ -102,12 +102,14 @@ export function formatDistance(metres) {
     : i18n.t('units.kilometres', {value: Math.round(metres / 100) / 10});
 }
 
-/** Joins the non-empty parts with a middle dot. */
+/** Joins the non-empty parts into one line. */
 export function joinDetails(...parts) {
-  // A direction mark keeps a part in another script from reordering its neighbours.
-  const mark = LANGUAGES[i18n.language].isRtl ? '\u200f' : '';
-  const text = parts.filter(Boolean).join(`${mark} · ${mark}`);
-  return text && mark + text;
+  const texts = parts.filter(Boolean);
+  // A middle dot looks like the Arabic-Indic zero. The right-to-left marks keep
+  // a part in Latin script from reordering its neighbours.
+  return LANGUAGES[i18n.language].isRtl
+    ? texts.map(text => `\u200f${text}\u200f`).join(' – ')
+    : texts.join(' · ');
 }
 
 /** For example "500 L · Last cleaned 6 Dec". */

@@ -58,7 +58,7 @@ export function CleaningFields({draft, trap, errors, onChange}) {
         <TrapFillGauge volumeL={typedL} capacityL={trap.capacityL} />
         <TankerOverfillBanner jobId={draft.id} volumeL={typedL} />
       </Card>
-      <Row style={styles.photoRow}>
+      <Row isTopAligned>
         {PHOTO_KINDS.map(kind => (
           <PhotoField
             key={kind}
@@ -103,6 +103,5 @@ export function CleaningFields({draft, trap, errors, onChange}) {
 }
 
 const styles = StyleSheet.create({
-  photoRow: {alignItems: 'flex-start'},
   photoField: {flex: 1},
 });

@@ -22,7 +22,7 @@ export function CorrectVolumeDialog({job, onDismiss}) {
     volumeText,
     getMaxTrapVolume(job.trapCapacityL),
   );
-  const {visibleErrors, validateForm} = useFormErrors({
+  const {visibleErrors, submitCount, validateForm} = useFormErrors({
     volume: volumeError,
     reason: isBlank(reason) && t('errors.reason_required'),
   });
@@ -50,6 +50,7 @@ export function CorrectVolumeDialog({job, onDismiss}) {
           ? t('cleaning.saveVolume', {volume: formatLitres(volumeL)})
           : t('common.saveCorrection')
       }
+      submitCount={submitCount}
       validateForm={validateForm}
       onConfirm={saveCorrection}
       onDismiss={onDismiss}>

@@ -1,6 +1,5 @@
 import {exceedsVolume} from '@trapline/domain';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {Gauge} from '../../components/Gauge';
@@ -15,7 +14,7 @@ export function LoadCard({label, tanker, jobs}) {
   const totalL = sumJobLitres(jobs);
   return (
     <Card accessible>
-      <Row style={styles.summary}>
+      <Row isTopAligned>
         <Column isFlexible>
           <AppText variant="caption" tone="neutral">
             {label}
@@ -38,7 +37,3 @@ export function LoadCard({label, tanker, jobs}) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  summary: {alignItems: 'flex-start'},
-});

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {calculateDistance} from '@trapline/domain';
-import {StyleSheet} from 'react-native';
 import {useSelector} from 'react-redux';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
@@ -26,7 +25,7 @@ export function EntityCard({item, style}) {
       onPress={() =>
         navigation.navigate('EntityDetail', {entityId: entity.id})
       }>
-      <Row style={styles.titleRow}>
+      <Row isTopAligned>
         <Column isFlexible>
           <AppText variant="rowTitle" numberOfLines={2}>
             {entity.name}
@@ -49,7 +48,3 @@ export function EntityCard({item, style}) {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  titleRow: {alignItems: 'flex-start'},
-});

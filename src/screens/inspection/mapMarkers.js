@@ -11,7 +11,7 @@ export const MAX_PIN_COUNT = 500;
 
 const GRID_COLUMN_COUNT = 6;
 const STREET_LEVEL_DELTA = 0.008;
-const FIT_PADDING_RATIO = 1.4;
+const FIT_PADDING_RATIO = 1.2;
 // A few wrong coordinates in a registry must not zoom the map out to the world.
 const FIT_OUTLIER_RATIO = 0.01;
 const WORLD_REGION = {

@@ -3,12 +3,12 @@ import {i18n} from '../../languages/i18n';
 import {getEntityStatus} from '../../store/selectors/entities';
 import {formatShortDate} from '../../utils/format';
 
-/** For example "12 days overdue" or "Due in 4 days". A part of a day counts as a day. */
+/** For example "12 days overdue" or "Due in 4 days". */
 export function describeDueTime(dueAt, now) {
   if (dueAt === -Infinity) {
     return i18n.t('trap.neverCleaned');
   }
-  const count = Math.max(1, Math.ceil(Math.abs(dueAt - now) / MS_PER_DAY));
+  const count = Math.max(1, Math.round(Math.abs(dueAt - now) / MS_PER_DAY));
   return now > dueAt
     ? i18n.t('trap.daysOverdue', {count})
     : i18n.t('trap.dueInDays', {count});

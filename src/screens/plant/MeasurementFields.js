@@ -34,7 +34,7 @@ export function MeasurementFields({ticket, form}) {
 
   return (
     <Card>
-      <Row style={styles.volumes}>
+      <Row isTopAligned>
         <Column isFlexible>
           <FormField label={t('ticket.declared')}>
             <View style={styles.declared}>
@@ -90,6 +90,5 @@ export function MeasurementFields({ticket, form}) {
 }
 
 const styles = StyleSheet.create({
-  volumes: {alignItems: 'flex-start'},
   declared: {minHeight: sizes.control, justifyContent: 'center'},
 });

@@ -57,7 +57,7 @@ function TicketReview({ticket, onDone}) {
       header={
         <StackHeader
           title={t('ticket.numbered', {number: ticket.number})}
-          subtitle={joinDetails(ticket.company.name, ticket.driver.name)}
+          subtitle={joinDetails(ticket.driver.name, ticket.company.name)}
           trailing={<PlateBadge plate={ticket.tanker.plate} />}
         />
       }
