@@ -1,27 +1,18 @@
 import {eq, sql} from 'drizzle-orm';
 import {toSnakeCase} from 'drizzle-orm/casing';
 
-// These statements bind one array per column. A VALUES list binds one parameter
-// per cell, which is slower to build and limited to 65,535 parameters.
-
 export function matchAny(expression, values) {
   return sql`${expression} = any(${sql.param(values)})`;
 }
 
-function joinIdentifiers(names) {
-  return sql.join(
-    names.map(name => sql.identifier(name)),
-    sql`, `,
-  );
-}
-
+// The records are bound as one JSON parameter. A VALUES list binds a parameter
+// per cell, which is slower to build and limited to 65,535 parameters.
 function buildSourceTable(table, records) {
-  const fields = Object.keys(records[0]);
-  const arrays = fields.map(field => {
-    const values = records.map(record => record[field]);
-    return sql`${sql.param(values)}::${sql.raw(table[field].getSQLType())}[]`;
-  });
-  return sql`unnest(${sql.join(arrays, sql`, `)}) as source (${joinIdentifiers(fields)})`;
+  const columnDefinitions = Object.keys(records[0]).map(
+    field =>
+      sql`${sql.identifier(field)} ${sql.raw(table[field].getSQLType())}`,
+  );
+  return sql`json_to_recordset(${JSON.stringify(records)}) as source (${sql.join(columnDefinitions, sql`, `)})`;
 }
 
 /** Refers to the new value of `field` in the `overrides` of updateRecords. */
@@ -35,10 +26,10 @@ export async function insertRecords(tx, table, records) {
     return;
   }
   const columnNames = Object.keys(records[0]).map(field =>
-    toSnakeCase(table[field].name),
+    sql.identifier(toSnakeCase(table[field].name)),
   );
   await tx.execute(
-    sql`insert into ${table} (${joinIdentifiers(columnNames)}) select * from ${buildSourceTable(table, records)}`,
+    sql`insert into ${table} (${sql.join(columnNames, sql`, `)}) select * from ${buildSourceTable(table, records)}`,
   );
 }
 
