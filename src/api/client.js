@@ -22,7 +22,7 @@ function isApiResponse({config, data, headers, status}) {
  * @param {string} options.baseURL
  * @param {import('axios').AxiosAdapter} [options.adapter]
  * @param {() => string | null} options.getToken
- * @param {(serverTimeMs: number) => void} options.onReachable
+ * @param {(timing: {clockOffsetMs: number, roundTripMs: number}) => void} options.onReachable
  * @param {() => void} options.onUnreachable
  * @param {() => void} options.onUnauthenticated
  * @param {AbortSignal} options.signal Aborts every call that has no signal of its own.
@@ -44,7 +44,8 @@ export function createApiClient({
     validateStatus: null,
   });
 
-  function addToken(config) {
+  function prepareRequest(config) {
+    config.sentAt = Date.now();
     config.sessionToken = getToken();
     if (config.sessionToken) {
       config.headers.Authorization = `Bearer ${config.sessionToken}`;
@@ -66,7 +67,10 @@ export function createApiClient({
       });
     }
 
-    onReachable(Date.parse(headers.date));
+    onReachable({
+      clockOffsetMs: Date.parse(headers.date) - Date.now(),
+      roundTripMs: Date.now() - config.sentAt,
+    });
     if (status === 401 && config.sessionToken) {
       onUnauthenticated();
     }
@@ -86,7 +90,7 @@ export function createApiClient({
 
   // A synchronous interceptor reads the token in the caller's tick, so a call
   // cannot go out with the token of a user who signed in after it was made.
-  client.interceptors.request.use(addToken, null, {synchronous: true});
+  client.interceptors.request.use(prepareRequest, null, {synchronous: true});
   client.interceptors.response.use(handleResponse, handleTransportError);
   return client;
 }

@@ -22,8 +22,8 @@ function createReducers({persistSlice}) {
     session: persistSlice(sessionSlice, {blacklist: ['token', 'hasExpired']}),
     settings: persistSlice(settingsSlice),
     queue: persistSlice(queueSlice, {blacklist: ['unconfirmedIds']}),
-    drafts: persistSlice(draftsSlice),
-    cache: persistSlice(cacheSlice),
+    drafts: persistSlice(draftsSlice, {blacklist: ['removedIds']}),
+    cache: persistSlice(cacheSlice, {blacklist: ['writtenIds']}),
     entities: persistSlice(entitiesSlice),
     traps: persistSlice(trapsSlice),
     connection: connectionSlice.reducer,
@@ -50,8 +50,7 @@ export function createStore(services) {
     adapter: services.httpAdapter,
     signal,
     getToken: () => selectToken(store.getState()),
-    onReachable: serverTimeMs =>
-      dispatch(markServerReachable({clockOffsetMs: serverTimeMs - Date.now()})),
+    onReachable: timing => dispatch(markServerReachable(timing)),
     onUnreachable: () => {
       dispatch(markServerUnreachable());
       sync.scheduleRefresh();

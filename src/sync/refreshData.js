@@ -8,7 +8,7 @@ import {
 } from '../api/collection';
 import {fetchLatestInspections} from '../api/inspection';
 import {ONLINE_DATA_TAGS, onlineApi} from '../api/onlineApi';
-import {replaceCache, selectCacheWriteCount} from '../store/slices/cache';
+import {beginRefresh, replaceCache} from '../store/slices/cache';
 import {getCurrentTime, setRefreshError} from '../store/slices/connection';
 import {selectToken, setUser} from '../store/slices/session';
 import {uniqueById} from '../utils/collections';
@@ -54,19 +54,13 @@ async function fetchSnapshot(client, user, now) {
   return {};
 }
 
-// A snapshot that was read while a write reached the cache may lack that
-// record, so it is discarded and read again.
 function refreshCache(user) {
-  return async (dispatch, getState, {client, sync}) => {
-    const writeCount = selectCacheWriteCount(getState());
+  return async (dispatch, getState, {client}) => {
     const now = getCurrentTime(getState());
+    dispatch(beginRefresh());
     const snapshot = await fetchSnapshot(client, user, now);
-    if (writeCount === selectCacheWriteCount(getState())) {
-      dispatch(replaceCache({...snapshot, refreshedAt: now}));
-      dispatch(announceCachedRejections());
-    } else {
-      sync.refreshData();
-    }
+    dispatch(replaceCache({snapshot, refreshedAt: now}));
+    dispatch(announceCachedRejections());
   };
 }
 

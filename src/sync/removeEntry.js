@@ -1,24 +1,22 @@
 import {selectQueueEntry} from '../store/selectors/queue';
-import {removeEntry} from '../store/slices/queue';
-import {selectUserId} from '../store/slices/session';
-import {deletePhotoFiles} from '../store/thunks/photoFiles';
+import {discardEntry} from '../store/thunks/queue';
 
-/** Removes an entry once the server has its record and all of its photos. */
+/** Returns true when the server has the entry's record and all of its photos. */
+export function isEntryComplete(entry) {
+  return [entry, ...entry.photos].every(({status}) => status === 'sent');
+}
+
 export function removeEntryIfComplete(entryId) {
   return async (dispatch, getState, {persistence}) => {
-    const userId = selectUserId(getState());
     const entry = selectQueueEntry(getState(), entryId);
-    if (
-      !entry ||
-      [entry, ...entry.photos].some(({status}) => status !== 'sent')
-    ) {
+    if (!entry || !isEntryComplete(entry)) {
       return;
     }
-    // The record reaches the stored cache before it leaves the stored queue. A
-    // full disk does not hold the entry back: the server has it, and deleting
-    // its photos frees space.
-    await Promise.allSettled([persistence.flushKeys('cache', 'drafts')]);
-    dispatch(removeEntry({userId, entryId}));
-    await dispatch(deletePhotoFiles(entry.photos));
+    // While its draft is still on disk, only the entry tells the next launch
+    // that the draft was saved.
+    const [flush] = await Promise.allSettled([persistence.flushKeys('drafts')]);
+    if (flush.status === 'fulfilled') {
+      await dispatch(discardEntry(entry));
+    }
   };
 }

@@ -39,19 +39,12 @@ function recordFailure(userId, entry, error) {
   };
 }
 
-function sendEntry(entry) {
-  return async (dispatch, getState, {client, sync}) => {
-    const userId = selectUserId(getState());
-    const {sendBody, cacheRecord} = ENTRY_TYPES[entry.type];
-    dispatch(setSendingEntryId(entry.id));
-    try {
-      dispatch(cacheRecord(await sendBody(client, entry.body)));
-    } catch (error) {
-      return dispatch(recordFailure(userId, entry, serializeError(error)));
-    } finally {
-      dispatch(setSendingEntryId(null));
-    }
-
+function recordSuccess(userId, entry, record) {
+  return async (dispatch, getState, {persistence}) => {
+    dispatch(ENTRY_TYPES[entry.type].cacheRecord(record));
+    // Totals count a sent entry through the cache, so the cache is written first.
+    // A full disk does not hold the entry back, because the server has it.
+    await Promise.allSettled([persistence.flushKeys('cache')]);
     dispatch(
       updateEntry({
         userId,
@@ -60,28 +53,48 @@ function sendEntry(entry) {
       }),
     );
     await dispatch(removeEntryIfComplete(entry.id));
-    sync.uploadPhotos();
-    return {isBlocking: false};
+    return {isBlocking: false, isSent: true};
+  };
+}
+
+function sendEntry(entry) {
+  return (dispatch, getState, {client}) => {
+    const userId = selectUserId(getState());
+    dispatch(setSendingEntryId(entry.id));
+    return ENTRY_TYPES[entry.type]
+      .sendBody(client, entry.body)
+      .then(
+        record => dispatch(recordSuccess(userId, entry, record)),
+        error => dispatch(recordFailure(userId, entry, serializeError(error))),
+      )
+      .finally(() => dispatch(setSendingEntryId(null)));
   };
 }
 
 /** Tries each of the user's waiting entries once, in order, until one blocks the rest. */
 export function sendWaitingRecords() {
-  return async (dispatch, getState) => {
+  return async (dispatch, getState, {sync}) => {
     const attemptedIds = new Set();
     const listWaitingEntries = () =>
       selectQueueEntries(getState()).filter(
         entry => entry.status === 'waiting',
       );
 
+    let hasSentRecord = false;
     let entry = listWaitingEntries()[0];
     while (entry) {
       attemptedIds.add(entry.id);
-      const {isBlocking} = await dispatch(sendEntry(entry));
+      const {isBlocking, isSent} = await dispatch(sendEntry(entry));
+      hasSentRecord ||= isSent;
       if (isBlocking) {
         break;
       }
       entry = listWaitingEntries().find(({id}) => !attemptedIds.has(id));
+    }
+
+    // One upload pass per record would use up a photo's retries with no backoff.
+    if (hasSentRecord) {
+      sync.uploadPhotos();
     }
     return {shouldRetry: listWaitingEntries().length > 0};
   };

@@ -1,9 +1,13 @@
 import {sendPhoto} from '../api/files';
 import {selectQueueEntries, selectQueueEntry} from '../store/selectors/queue';
+import {
+  selectInterruptedPhotoId,
+  setInterruptedPhotoId,
+} from '../store/slices/connection';
 import {updateEntryPhoto} from '../store/slices/queue';
 import {selectUserId} from '../store/slices/session';
 import {AppError, isRefusal, serializeError} from '../utils/errors';
-import {removeEntryIfComplete} from './removeEntry';
+import {isEntryComplete, removeEntryIfComplete} from './removeEntry';
 
 // One attempt and five retries. Only a 500 uses one: no connection, a captive
 // portal, 429 and 503 say nothing about the photo.
@@ -60,30 +64,45 @@ function uploadPhoto({userId, entryId, photo}) {
   };
 }
 
-function listWaitingPhotos(entry) {
-  return entry.photos.filter(photo => photo.status === 'waiting');
+function selectSentEntries(state) {
+  return selectQueueEntries(state).filter(entry => entry.status === 'sent');
 }
 
-/** Tries each waiting photo of the user's sent records once. */
+// A pass begins after the photo that ended the previous one, so that a photo
+// which always times out, or which a proxy refuses, does not block the others.
+function selectWaitingUploads(state) {
+  const userId = selectUserId(state);
+  const uploads = selectSentEntries(state).flatMap(entry =>
+    entry.photos
+      .filter(photo => photo.status === 'waiting')
+      .map(photo => ({userId, entryId: entry.id, photo})),
+  );
+  const interruptedPhotoId = selectInterruptedPhotoId(state);
+  const startIndex =
+    uploads.findIndex(({photo}) => photo.id === interruptedPhotoId) + 1;
+  return [...uploads.slice(startIndex), ...uploads.slice(0, startIndex)];
+}
+
+/** Tries each waiting photo of the user's sent records once, until one blocks the rest. */
 export function uploadWaitingPhotos() {
   return async (dispatch, getState) => {
-    const userId = selectUserId(getState());
-    const listSentEntries = () =>
-      selectQueueEntries(getState()).filter(entry => entry.status === 'sent');
-
-    for (const entry of listSentEntries()) {
-      for (const photo of listWaitingPhotos(entry)) {
-        const {isBlocking} = await dispatch(
-          uploadPhoto({userId, entryId: entry.id, photo}),
-        );
-        if (isBlocking) {
-          return {shouldRetry: true};
-        }
-      }
+    // A kill or sign-out can come between an entry's last upload and its removal.
+    for (const entry of selectSentEntries(getState())) {
       await dispatch(removeEntryIfComplete(entry.id));
     }
+
+    for (const upload of selectWaitingUploads(getState())) {
+      const {isBlocking} = await dispatch(uploadPhoto(upload));
+      if (isBlocking) {
+        dispatch(setInterruptedPhotoId(upload.photo.id));
+        break;
+      }
+      await dispatch(removeEntryIfComplete(upload.entryId));
+    }
     return {
-      shouldRetry: listSentEntries().flatMap(listWaitingPhotos).length > 0,
+      shouldRetry:
+        selectWaitingUploads(getState()).length > 0 ||
+        selectSentEntries(getState()).some(isEntryComplete),
     };
   };
 }

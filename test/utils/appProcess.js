@@ -2,21 +2,42 @@
  * Returns `services` for one launch of the app on the phone `fakes`. After
  * `kill`, their storage and HTTP calls never settle, so code that was running
  * can change nothing that the next launch reads.
+ *
+ * The start and the end of each storage or HTTP call is one step.
+ * `scheduleKill(stepCount)` lets that many steps pass and kills at the next.
  */
 export function startAppProcess({services, controls}) {
   let isKilled = false;
+  let remainingStepCount = Infinity;
+  let reportExit;
+  const exit = new Promise(resolve => {
+    reportExit = resolve;
+  });
 
-  async function haltIfKilled() {
-    if (isKilled) {
-      await new Promise(() => {});
+  function kill() {
+    isKilled = true;
+    controls.network.dropConnections();
+    reportExit();
+  }
+
+  /** Returns false when the process is killed before this step. */
+  function takeStep() {
+    if (remainingStepCount === 0 && !isKilled) {
+      kill();
     }
+    remainingStepCount -= 1;
+    return !isKilled;
+  }
+
+  function haltCaller() {
+    return new Promise(() => {});
   }
 
   function guardFunction(serviceFunction) {
     return (...args) =>
-      isKilled
-        ? haltIfKilled()
-        : serviceFunction(...args).finally(haltIfKilled);
+      takeStep()
+        ? serviceFunction(...args).finally(() => takeStep() || haltCaller())
+        : haltCaller();
   }
 
   function guardService(service) {
@@ -39,9 +60,11 @@ export function startAppProcess({services, controls}) {
       tokenStorage: guardService(services.tokenStorage),
       photoFiles: {getPhotoUri, ...guardService(asyncPhotoFiles)},
     },
-    kill() {
-      isKilled = true;
-      controls.network.dropConnections();
+    exit,
+    kill,
+    isKilled: () => isKilled,
+    scheduleKill(stepCount) {
+      remainingStepCount = stepCount;
     },
   };
 }

@@ -54,11 +54,24 @@ export function createChunkedStorage(storage) {
     return JSON.parse(texts.join(''));
   }
 
+  // Nothing reads these chunks, so a failed removal is not an error.
+  function removeChunks(key, chunks) {
+    return Promise.allSettled(
+      listChunkKeys(key, chunks).map(chunkKey => storage.removeItem(chunkKey)),
+    );
+  }
+
   async function writeChunks(key, json, generation) {
     const texts = splitIntoChunks(json);
     const chunks = {generation, chunkCount: texts.length};
-    for (const [index, chunkKey] of listChunkKeys(key, chunks).entries()) {
-      await storage.setItem(chunkKey, texts[index]);
+    try {
+      for (const [index, chunkKey] of listChunkKeys(key, chunks).entries()) {
+        await storage.setItem(chunkKey, texts[index]);
+      }
+    } catch (error) {
+      // On a full disk, partial chunks would occupy the space that a save needs.
+      await removeChunks(key, chunks);
+      throw error;
     }
     await storage.setItem(key, JSON.stringify({chunks}));
     chunksByKey.set(key, chunks);
@@ -73,12 +86,7 @@ export function createChunkedStorage(storage) {
       await storage.setItem(key, json);
       chunksByKey.delete(key);
     }
-    // The write is complete whether or not the previous chunks are removed.
-    await Promise.allSettled(
-      listChunkKeys(key, previousChunks).map(chunkKey =>
-        storage.removeItem(chunkKey),
-      ),
-    );
+    await removeChunks(key, previousChunks);
   }
 
   return {readObject, writeObject};

@@ -1,31 +1,14 @@
 import {persistReducer, persistStore} from 'redux-persist';
 import {AppError} from '../../utils/errors';
-import {createSerialTask} from '../../utils/serialTask';
 import {createChunkedStorage} from './chunkedStorage';
+import {createKeyWriter} from './keyWriter';
 import {migrateState, STORED_FORMATS} from './storedFormats';
 
-// Writes one key in order, skips states that a later one supersedes, and
-// repeats a failed write at the next flush.
-function createKeyWriter(writeState) {
-  let latestState = null;
-  let writtenState = null;
-
-  const flushState = createSerialTask(async () => {
-    const state = latestState;
-    if (state !== writtenState) {
-      await writeState(state);
-      writtenState = state;
-    }
+function createWriteError(keys, cause) {
+  return new AppError('storage_write_failed', {
+    message: `Cannot write keys "${keys}": ${cause.message}`,
+    cause,
   });
-
-  function setState(state) {
-    // redux-persist passes the same mutable object on every write.
-    latestState = {...state};
-    // flushKeys reports failures to the callers that depend on the write.
-    return flushState().catch(() => {});
-  }
-
-  return {setState, flushState};
 }
 
 /**
@@ -37,18 +20,12 @@ function createKeyWriter(writeState) {
 export function createPersistence(storage) {
   const {readObject, writeObject} = createChunkedStorage(storage);
   const writersByKey = new Map();
-  const restoredStatesByKey = new Map();
   let persistor = null;
+  let isStopped = false;
 
   function persistSlice({name, reducer}, {blacklist} = {}) {
     const writer = createKeyWriter(state => writeObject(name, state));
     writersByKey.set(name, writer);
-
-    async function takeRestoredState() {
-      const state = restoredStatesByKey.get(name);
-      restoredStatesByKey.delete(name);
-      return state;
-    }
 
     return persistReducer(
       {
@@ -56,7 +33,7 @@ export function createPersistence(storage) {
         version: STORED_FORMATS[name].version,
         blacklist,
         storage: {setItem: (_, state) => writer.setState(state)},
-        getStoredState: takeRestoredState,
+        getStoredState: writer.getStoredState,
         serialize: false,
         timeout: 0,
       },
@@ -68,10 +45,9 @@ export function createPersistence(storage) {
     const format = STORED_FORMATS[key];
     try {
       const stored = await readObject(key);
-      restoredStatesByKey.set(
-        key,
-        stored === null ? undefined : migrateState(stored, format),
-      );
+      if (stored !== null) {
+        writersByKey.get(key).setStoredState(migrateState(stored, format));
+      }
     } catch (cause) {
       if (!format.isDisposable) {
         throw new AppError('storage_read_failed', {
@@ -92,21 +68,28 @@ export function createPersistence(storage) {
 
   /** Resolves when the current state of each key is on disk. */
   async function flushKeys(...keys) {
+    if (isStopped) {
+      throw createWriteError(keys, new Error('The store is shut down'));
+    }
     persistor.flush();
-    try {
-      await Promise.all(keys.map(key => writersByKey.get(key).flushState()));
-    } catch (cause) {
-      throw new AppError('storage_write_failed', {
-        message: `Cannot write keys "${keys}": ${cause.message}`,
-        cause,
-      });
+    const results = await Promise.allSettled(
+      keys.map(key => writersByKey.get(key).flushState()),
+    );
+    const failure = results.find(({status}) => status === 'rejected');
+    if (failure) {
+      throw createWriteError(keys, failure.reason);
     }
   }
 
+  function flushAllKeys() {
+    return flushKeys(...writersByKey.keys());
+  }
+
   function stopPersisting() {
+    isStopped = true;
     persistor?.pause();
     persistor?.flush();
   }
 
-  return {persistSlice, restoreState, flushKeys, stopPersisting};
+  return {persistSlice, restoreState, flushKeys, flushAllKeys, stopPersisting};
 }

@@ -1,7 +1,9 @@
-import {createSlice, isAnyOf} from '@reduxjs/toolkit';
+import {createSlice} from '@reduxjs/toolkit';
+import {uniqueById} from '../../utils/collections';
 import {endSession} from './session';
 
 // Jobs are stored once, in `jobs`, and not inside their request or ticket.
+// writtenIds lists the records written since the latest refresh began.
 const initialState = {
   requests: [],
   jobs: [],
@@ -9,11 +11,12 @@ const initialState = {
   plants: [],
   inspections: [],
   refreshedAt: null,
-  writeCount: 0,
+  writtenIds: [],
 };
 
-function upsertRecord(records, record) {
-  return [...records.filter(({id}) => id !== record.id), record];
+function upsertRecords(state, listName, records) {
+  state[listName] = uniqueById([...records, ...state[listName]]);
+  state.writtenIds.push(...records.map(record => record.id));
 }
 
 /** The signed-in user's server records that must be available offline. */
@@ -21,54 +24,46 @@ export const cacheSlice = createSlice({
   name: 'cache',
   initialState,
   reducers: {
-    replaceCache(state, {payload: snapshot}) {
-      Object.assign(state, snapshot);
+    beginRefresh(state) {
+      state.writtenIds = [];
+    },
+    // The snapshot may predate a record that was written while it was read.
+    replaceCache(state, {payload: {snapshot, refreshedAt}}) {
+      for (const [listName, records] of Object.entries(snapshot)) {
+        const writtenRecords = state[listName].filter(({id}) =>
+          state.writtenIds.includes(id),
+        );
+        state[listName] = uniqueById([...writtenRecords, ...records]);
+      }
+      state.refreshedAt = refreshedAt;
     },
     cacheRequest(state, {payload: {jobs, ...request}}) {
-      state.requests = upsertRecord(state.requests, request);
-      state.jobs = jobs.reduce(upsertRecord, state.jobs);
+      upsertRecords(state, 'requests', [request]);
+      upsertRecords(state, 'jobs', jobs);
     },
     cacheJob(state, {payload: job}) {
-      state.jobs = upsertRecord(state.jobs, job);
+      upsertRecords(state, 'jobs', [job]);
     },
     cacheTicket(state, {payload: {jobs, ...ticket}}) {
-      state.tickets = upsertRecord(state.tickets, ticket);
-      state.jobs = jobs.reduce(upsertRecord, state.jobs);
+      upsertRecords(state, 'tickets', [ticket]);
+      upsertRecords(state, 'jobs', jobs);
     },
     cacheInspection(state, {payload: inspection}) {
-      state.inspections = upsertRecord(state.inspections, inspection);
+      upsertRecords(state, 'inspections', [inspection]);
     },
   },
-  extraReducers: builder =>
-    builder
-      .addCase(endSession, state => ({
-        ...initialState,
-        writeCount: state.writeCount,
-      }))
-      // A refresh compares writeCount before and after its reads to detect that they are stale.
-      .addMatcher(
-        isAnyOf(
-          cacheRequest,
-          cacheJob,
-          cacheTicket,
-          cacheInspection,
-          endSession,
-        ),
-        state => {
-          state.writeCount += 1;
-        },
-      ),
+  extraReducers: builder => builder.addCase(endSession, () => initialState),
   selectors: {
     /** @returns {import('../../api/types').Ticket[]} */
     selectTickets: state => state.tickets,
     selectPlants: state => state.plants,
     selectRefreshedAt: state => state.refreshedAt,
     selectIsCacheLoaded: state => state.refreshedAt !== null,
-    selectCacheWriteCount: state => state.writeCount,
   },
 });
 
 export const {
+  beginRefresh,
   replaceCache,
   cacheRequest,
   cacheJob,
@@ -80,5 +75,4 @@ export const {
   selectPlants,
   selectRefreshedAt,
   selectIsCacheLoaded,
-  selectCacheWriteCount,
 } = cacheSlice.selectors;

@@ -4,6 +4,8 @@ import {endSession} from './session';
 // The Date header has a resolution of one second and arrives late on a slow
 // link, so a smaller difference does not show that the phone's clock is wrong.
 const CLOCK_TOLERANCE_MS = 60000;
+// A response that waited while the app was suspended has an outdated Date header.
+const MAX_CLOCK_ROUND_TRIP_MS = CLOCK_TOLERANCE_MS / 2;
 
 /** The state of the link to the server. It is never persisted. */
 export const connectionSlice = createSlice({
@@ -13,15 +15,19 @@ export const connectionSlice = createSlice({
     isServerReachable: true,
     clockOffsetMs: 0,
     sendingEntryId: null,
+    interruptedPhotoId: null,
     refreshError: null,
   },
   reducers: {
     setConnected(state, {payload: isConnected}) {
       state.isConnected = isConnected;
     },
-    markServerReachable(state, {payload: {clockOffsetMs}}) {
+    markServerReachable(state, {payload: {clockOffsetMs, roundTripMs}}) {
       state.isServerReachable = true;
-      if (Math.abs(clockOffsetMs - state.clockOffsetMs) > CLOCK_TOLERANCE_MS) {
+      if (
+        roundTripMs <= MAX_CLOCK_ROUND_TRIP_MS &&
+        Math.abs(clockOffsetMs - state.clockOffsetMs) > CLOCK_TOLERANCE_MS
+      ) {
         state.clockOffsetMs = clockOffsetMs;
       }
     },
@@ -30,6 +36,9 @@ export const connectionSlice = createSlice({
     },
     setSendingEntryId(state, {payload: entryId}) {
       state.sendingEntryId = entryId;
+    },
+    setInterruptedPhotoId(state, {payload: photoId}) {
+      state.interruptedPhotoId = photoId;
     },
     setRefreshError(state, {payload: error}) {
       state.refreshError = error;
@@ -44,6 +53,7 @@ export const connectionSlice = createSlice({
     selectIsOnline: state => state.isConnected && state.isServerReachable,
     selectClockOffset: state => state.clockOffsetMs,
     selectSendingEntryId: state => state.sendingEntryId,
+    selectInterruptedPhotoId: state => state.interruptedPhotoId,
     selectRefreshError: state => state.refreshError,
   },
 });
@@ -53,6 +63,7 @@ export const {
   markServerReachable,
   markServerUnreachable,
   setSendingEntryId,
+  setInterruptedPhotoId,
   setRefreshError,
 } = connectionSlice.actions;
 export const {
@@ -60,6 +71,7 @@ export const {
   selectIsOnline,
   selectClockOffset,
   selectSendingEntryId,
+  selectInterruptedPhotoId,
   selectRefreshError,
 } = connectionSlice.selectors;
 

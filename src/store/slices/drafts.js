@@ -11,30 +11,44 @@ import {createSlice} from '@reduxjs/toolkit';
  */
 
 // Each edit carries `initialDraft`, because the first edit creates the draft.
-function getOrCreateDraft(state, {userId, initialDraft}) {
+// An edit that arrives while the form closes must not create it again.
+function editDraft(state, {userId, initialDraft}, getChanges) {
+  if (state.removedIds.includes(initialDraft.id)) {
+    return;
+  }
   state.draftsByUserId[userId] ??= {};
-  state.draftsByUserId[userId][initialDraft.key] ??= {...initialDraft};
-  return state.draftsByUserId[userId][initialDraft.key];
+  const draftsByKey = state.draftsByUserId[userId];
+  const draft = draftsByKey[initialDraft.key] ?? initialDraft;
+  draftsByKey[draft.key] = {...draft, ...getChanges(draft)};
 }
 
 export const draftsSlice = createSlice({
   name: 'drafts',
-  initialState: {draftsByUserId: {}},
+  // removedIds lists the drafts that were saved or discarded since the launch.
+  initialState: {draftsByUserId: {}, removedIds: []},
   reducers: {
     setDraftValues(state, {payload}) {
-      const draft = getOrCreateDraft(state, payload);
-      draft.values = {...draft.values, ...payload.values};
+      editDraft(state, payload, ({values}) => ({
+        values: {...values, ...payload.values},
+      }));
     },
     addDraftPhoto(state, {payload}) {
-      const draft = getOrCreateDraft(state, payload);
-      draft.photos = [...draft.photos, payload.photo];
+      editDraft(state, payload, ({photos}) => ({
+        photos: [...photos, payload.photo],
+      }));
     },
     removeDraftPhoto(state, {payload: {userId, draftKey, photoId}}) {
-      const draft = state.draftsByUserId[userId][draftKey];
-      draft.photos = draft.photos.filter(photo => photo.id !== photoId);
+      const draft = state.draftsByUserId[userId]?.[draftKey];
+      if (draft) {
+        draft.photos = draft.photos.filter(photo => photo.id !== photoId);
+      }
     },
     removeDraft(state, {payload: {userId, draftKey}}) {
-      delete state.draftsByUserId[userId]?.[draftKey];
+      const draft = state.draftsByUserId[userId]?.[draftKey];
+      if (draft) {
+        state.removedIds.push(draft.id);
+        delete state.draftsByUserId[userId][draftKey];
+      }
     },
   },
 });

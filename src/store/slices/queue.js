@@ -29,6 +29,9 @@ function assignToEntry(state, {userId, entryId, changes}) {
 }
 
 function deleteEntry(state, {userId, entryId}) {
+  if (!findEntry(state, {userId, entryId})) {
+    return;
+  }
   state.entriesByUserId[userId] = state.entriesByUserId[userId].filter(
     entry => entry.id !== entryId,
   );
@@ -54,6 +57,12 @@ export const queueSlice = createSlice({
     },
     confirmEntry(state, {payload: {entryId}}) {
       state.unconfirmedIds = state.unconfirmedIds.filter(id => id !== entryId);
+    },
+    // A concurrent save of the same entry may have confirmed it.
+    rollBackEntry(state, {payload}) {
+      if (state.unconfirmedIds.includes(payload.entryId)) {
+        deleteEntry(state, payload);
+      }
     },
     updateEntry(state, {payload}) {
       assignToEntry(state, payload);
@@ -88,14 +97,19 @@ export const queueSlice = createSlice({
       deleteEntry(state, payload);
     },
   },
+  selectors: {
+    selectHasEntry: (state, reference) => Boolean(findEntry(state, reference)),
+  },
 });
 
 export const {
   addEntry,
   confirmEntry,
+  rollBackEntry,
   updateEntry,
   refuseEntry,
   updateEntryPhoto,
   resetEntryFailures,
   removeEntry,
 } = queueSlice.actions;
+export const {selectHasEntry} = queueSlice.selectors;

@@ -1,4 +1,5 @@
 import {createSlice} from '@reduxjs/toolkit';
+import {AppError} from '../../utils/errors';
 
 const initialState = {user: null, token: null, hasExpired: false};
 
@@ -28,3 +29,12 @@ export const sessionSlice = createSlice({
 export const {startSession, setUser, endSession} = sessionSlice.actions;
 export const {selectUser, selectUserId, selectToken, selectHasSessionExpired} =
   sessionSlice.selectors;
+
+/** Returns the owner of new work. A 401 can end the session while a form or picker is open. */
+export function requireUser(state) {
+  const user = selectUser(state);
+  if (!user) {
+    throw new AppError('unauthenticated', {message: 'No user is signed in'});
+  }
+  return user;
+}

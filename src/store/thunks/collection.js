@@ -2,11 +2,12 @@ import {v4 as createUuid} from 'uuid';
 import {sendTicket, sendVolumeCorrection} from '../../api/collection';
 import {announceRejectionOnce} from '../../sync/rejections';
 import {toApiTimestamp} from '../../utils/dates';
-import {AppError, isRefusal} from '../../utils/errors';
+import {AppError} from '../../utils/errors';
 import {selectQueueEntries} from '../selectors/queue';
+import {selectTicket} from '../selectors/tickets';
 import {cacheJob, cacheTicket} from '../slices/cache';
 import {getCurrentTime} from '../slices/connection';
-import {selectUser} from '../slices/session';
+import {requireUser, selectToken} from '../slices/session';
 import {enqueueEntry} from './queue';
 
 export function startRequest(request) {
@@ -40,7 +41,7 @@ function enqueueJob(draft, fields, photos) {
       entityName: request.entity.name,
       trapLabel: trap.label,
       trapCapacityL: trap.capacityL,
-      performedByName: selectUser(getState()).name,
+      performedByName: requireUser(getState()).name,
     };
     return dispatch(
       enqueueEntry(
@@ -54,7 +55,7 @@ function enqueueJob(draft, fields, photos) {
 /** `evidence` holds the job's `selectionMethod` and `gpsPosition`. */
 export function saveCleaning(draft, {volumeL, evidence}) {
   return async (dispatch, getState) => {
-    const {tankerId} = selectUser(getState());
+    const {tankerId} = requireUser(getState());
     if (!tankerId) {
       throw new AppError('tanker_not_assigned');
     }
@@ -77,7 +78,8 @@ export function skipTrap(draft, {skipReason, evidence}) {
   return enqueueJob(draft, {status: 'skipped', skipReason, ...evidence}, []);
 }
 
-// A refusal means that the cache is out of date, so it is reloaded.
+// The cache is reloaded after any failure: a refusal means that it is out of
+// date, and the server may have committed a write whose response was lost.
 function writeOnline(sendWrite, cacheRecord) {
   return async (dispatch, getState, {client, sync}) => {
     try {
@@ -85,9 +87,7 @@ function writeOnline(sendWrite, cacheRecord) {
       dispatch(cacheRecord(record));
       return record;
     } catch (error) {
-      if (isRefusal(error)) {
-        sync.refreshData();
-      }
+      sync.refreshData();
       throw error;
     }
   };
@@ -103,7 +103,13 @@ export function correctJobVolume(correction) {
 /** Sends the queue first, and creates no ticket unless the server has every job in `jobIds`. */
 export function submitTicket(ticket) {
   return async (dispatch, getState, {sync}) => {
+    const token = selectToken(getState());
     await sync.sendRecords();
+    if (token !== selectToken(getState())) {
+      throw new AppError('request_aborted', {
+        message: `The session changed before ticket ${ticket.id} was sent`,
+      });
+    }
     const unsentCount = selectQueueEntries(getState()).filter(
       entry => ticket.jobIds.includes(entry.id) && entry.status !== 'sent',
     ).length;
@@ -112,8 +118,14 @@ export function submitTicket(ticket) {
         message: `${unsentCount} of ${ticket.jobIds.length} jobs are not on the server`,
       });
     }
+
+    // A caller that lost the response reuses its id, which would replay a
+    // ticket that has been rejected since instead of resubmitting its jobs.
+    const isResubmission =
+      selectTicket(getState(), ticket.id)?.status === 'rejected';
+    const id = isResubmission ? createUuid() : ticket.id;
     return dispatch(
-      writeOnline(client => sendTicket(client, ticket), cacheTicket),
+      writeOnline(client => sendTicket(client, {...ticket, id}), cacheTicket),
     );
   };
 }

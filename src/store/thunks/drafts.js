@@ -7,23 +7,22 @@ import {
   removeDraftPhoto,
   setDraftValues,
 } from '../slices/drafts';
-import {selectUserId} from '../slices/session';
-import {deletePhotoFiles} from './photoFiles';
+import {requireUser, selectUserId} from '../slices/session';
+import {releasePhotoFiles} from './photoFiles';
 
 /** Sets form values and resolves when the draft is on disk. */
 export function saveDraftValues(initialDraft, values) {
-  return (dispatch, getState, {persistence}) => {
-    dispatch(
-      setDraftValues({userId: selectUserId(getState()), initialDraft, values}),
-    );
-    return persistence.flushKeys('drafts');
+  return async (dispatch, getState, {persistence}) => {
+    const userId = requireUser(getState()).id;
+    dispatch(setDraftValues({userId, initialDraft, values}));
+    await persistence.flushKeys('drafts');
   };
 }
 
 /** Moves a captured or picked image into permanent storage and resolves when the draft is on disk. */
 export function saveDraftPhoto(initialDraft, {sourceUri, kind}) {
   return async (dispatch, getState, {persistence, services}) => {
-    const userId = selectUserId(getState());
+    const userId = requireUser(getState()).id;
     const id = createUuid();
     const photo = {id, kind, fileName: `${id}.jpg`};
     try {
@@ -48,7 +47,7 @@ export function discardDraftPhoto(draftKey, photo) {
         photoId: photo.id,
       }),
     );
-    return dispatch(deletePhotoFiles([photo]));
+    return dispatch(releasePhotoFiles([photo]));
   };
 }
 
@@ -56,6 +55,6 @@ export function discardDraft(draftKey) {
   return (dispatch, getState) => {
     const photos = selectDraft(getState(), draftKey)?.photos ?? [];
     dispatch(removeDraft({userId: selectUserId(getState()), draftKey}));
-    return dispatch(deletePhotoFiles(photos));
+    return dispatch(releasePhotoFiles(photos));
   };
 }

@@ -1,6 +1,6 @@
 import {toApiTimestamp} from '../../utils/dates';
 import {getCurrentTime} from '../slices/connection';
-import {selectUser} from '../slices/session';
+import {requireUser} from '../slices/session';
 import {enqueueEntry} from './queue';
 
 /** @param {import('../../api/types').Inspection['checklist']} checklist */
@@ -20,7 +20,7 @@ export function submitInspection(draft, checklist) {
     };
     const context = {
       entityName: entity.name,
-      inspectorName: selectUser(getState()).name,
+      inspectorName: requireUser(getState()).name,
       checklist,
     };
     return dispatch(

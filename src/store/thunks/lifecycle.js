@@ -84,5 +84,5 @@ export function handleForeground() {
 /** Writes without waiting for redux-persist's timer, which does not fire while the app is suspended. */
 export function handleBackground() {
   return (dispatch, getState, {persistence}) =>
-    Promise.allSettled([persistence.flushKeys('queue', 'drafts')]);
+    Promise.allSettled([persistence.flushAllKeys()]);
 }

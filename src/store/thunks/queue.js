@@ -1,3 +1,4 @@
+import {AppError} from '../../utils/errors';
 import {selectQueueEntry} from '../selectors/queue';
 import {removeDraft} from '../slices/drafts';
 import {
@@ -5,9 +6,11 @@ import {
   confirmEntry,
   removeEntry,
   resetEntryFailures,
+  rollBackEntry,
+  selectHasEntry,
 } from '../slices/queue';
-import {selectUserId} from '../slices/session';
-import {deletePhotoFiles} from './photoFiles';
+import {requireUser, selectUserId} from '../slices/session';
+import {releasePhotoFiles} from './photoFiles';
 
 /**
  * Queues an entry and resolves when it is on disk. After a failed write the
@@ -18,7 +21,8 @@ import {deletePhotoFiles} from './photoFiles';
  */
 export function enqueueEntry(entry, draft) {
   return async (dispatch, getState, {persistence, sync}) => {
-    const userId = selectUserId(getState());
+    const userId = requireUser(getState()).id;
+    const reference = {userId, entryId: entry.id};
     if (selectQueueEntry(getState(), entry.id)) {
       return;
     }
@@ -27,19 +31,20 @@ export function enqueueEntry(entry, draft) {
     try {
       await persistence.flushKeys('queue');
     } catch (error) {
-      dispatch(removeEntry({userId, entryId: entry.id}));
+      dispatch(rollBackEntry(reference));
       throw error;
     }
-    dispatch(confirmEntry({entryId: entry.id}));
+    if (!selectHasEntry(getState(), reference)) {
+      throw new AppError('storage_write_failed', {
+        message: `A concurrent save of entry ${entry.id} failed`,
+      });
+    }
+    dispatch(confirmEntry(reference));
     sync.sendRecords();
 
     if (draft) {
       dispatch(removeDraft({userId, draftKey: draft.key}));
-      await dispatch(
-        deletePhotoFiles(
-          draft.photos.filter(photo => !entry.photos.includes(photo)),
-        ),
-      );
+      await dispatch(releasePhotoFiles(draft.photos));
     }
   };
 }
@@ -56,6 +61,6 @@ export function discardEntry(entry) {
     dispatch(
       removeEntry({userId: selectUserId(getState()), entryId: entry.id}),
     );
-    return dispatch(deletePhotoFiles(entry.photos));
+    return dispatch(releasePhotoFiles(entry.photos));
   };
 }

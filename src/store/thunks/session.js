@@ -4,8 +4,14 @@ import {AppError} from '../../utils/errors';
 import {endSession, startSession} from '../slices/session';
 import {setLanguage} from '../slices/settings';
 
+const SESSION_KEYS = ['session', 'cache', 'entities', 'traps'];
+
 export function signIn(credentials) {
-  return async (dispatch, getState, {client, services}) => {
+  return async (dispatch, getState, {client, persistence, services}) => {
+    // After an interrupted sign-out these keys still hold the previous user,
+    // whom the next launch would pair with the new token.
+    await persistence.flushKeys(...SESSION_KEYS);
+
     const session = await createSession(client, credentials);
     try {
       await services.tokenStorage.setToken(session.token);
@@ -16,6 +22,7 @@ export function signIn(credentials) {
       });
     }
     dispatch(startSession(session));
+    await Promise.allSettled([persistence.flushKeys('session')]);
   };
 }
 
@@ -26,7 +33,7 @@ export function clearSession({hasExpired}) {
     // A launch needs both the token and the stored user, so either step suffices.
     await Promise.allSettled([
       services.tokenStorage.clearToken(),
-      persistence.flushKeys('session'),
+      persistence.flushKeys(...SESSION_KEYS),
     ]);
     dispatch(onlineApi.util.resetApiState());
   };
