@@ -1,13 +1,11 @@
-import {useMemo, useState} from 'react';
-import {I18nextProvider, useTranslation} from 'react-i18next';
+import {useState} from 'react';
+import {I18nextProvider} from 'react-i18next';
 import {StatusBar, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
-import {PaperProvider} from 'react-native-paper';
-import {useReducedMotion} from 'react-native-reanimated';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
 import {ErrorBoundary} from './components/ErrorBoundary';
-import {PaperIcon} from './components/PaperIcon';
+import {ThemeProvider} from './components/ThemeProvider';
 import {ToastHost} from './components/ToastHost';
 import {ClockProvider} from './hooks/useNow';
 import {i18n} from './languages/i18n';
@@ -16,9 +14,6 @@ import {RootNavigator} from './navigation/RootNavigator';
 import {ServicesContext} from './services/useServices';
 import {createStore} from './store/createStore';
 import {colors} from './theme';
-import {createPaperTheme} from './theme/paperTheme';
-
-const PAPER_SETTINGS = {icon: iconProps => <PaperIcon {...iconProps} />};
 
 /**
  * @param {object} props
@@ -27,13 +22,6 @@ const PAPER_SETTINGS = {icon: iconProps => <PaperIcon {...iconProps} />};
  */
 export function App({services, safeAreaMetrics}) {
   const [store] = useState(() => createStore(services));
-  const {language} = useTranslation().i18n;
-  const isMotionReduced = useReducedMotion();
-  const theme = useMemo(
-    () => createPaperTheme({language, isMotionReduced}),
-    [language, isMotionReduced],
-  );
-
   return (
     <GestureHandlerRootView style={styles.root}>
       <StatusBar barStyle="light-content" />
@@ -42,14 +30,14 @@ export function App({services, safeAreaMetrics}) {
           <StoreProvider store={store}>
             <I18nextProvider i18n={i18n}>
               <ClockProvider>
-                <PaperProvider theme={theme} settings={PAPER_SETTINGS}>
+                <ThemeProvider>
                   <LaunchGate>
                     <ErrorBoundary>
                       <RootNavigator />
                     </ErrorBoundary>
                   </LaunchGate>
                   <ToastHost />
-                </PaperProvider>
+                </ThemeProvider>
               </ClockProvider>
             </I18nextProvider>
           </StoreProvider>

@@ -21,12 +21,14 @@ export function AppText({
     <Text
       variant={variant}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      style={[{color}, isCentered && styles.centered, style]}
+      style={[styles.text, {color}, isCentered && styles.centered, style]}
       {...textProps}
     />
   );
 }
 
 const styles = StyleSheet.create({
+  // As on Android, each paragraph takes the direction of its own script.
+  text: {writingDirection: 'auto'},
   centered: {textAlign: 'center'},
 });

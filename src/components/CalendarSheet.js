@@ -63,5 +63,6 @@ export function CalendarSheet({
 }
 
 const styles = StyleSheet.create({
-  calendar: {height: 400},
+  // Fits a month that spans six weeks.
+  calendar: {height: 440},
 });

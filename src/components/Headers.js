@@ -20,7 +20,7 @@ function Header({leading, title, titleVariant, subtitle, trailing}) {
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="caption" tone="neutral" numberOfLines={2}>
+          <AppText variant="caption" tone="neutral" numberOfLines={1}>
             {subtitle}
           </AppText>
         )}

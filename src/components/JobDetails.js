@@ -7,7 +7,7 @@ import {AppText} from './AppText';
 import {Card} from './Card';
 import {DetailList} from './DetailList';
 import {JobEvidence} from './JobEvidence';
-import {Column} from './Layout';
+import {Column, Row} from './Layout';
 import {Litres} from './Litres';
 import {PhotoGrid} from './PhotoGrid';
 import {TrapFillGauge} from './TrapFillGauge';

@@ -9,6 +9,7 @@ import {JobEvidence} from './JobEvidence';
 import {Column, Row} from './Layout';
 import {PhotoThumbnail} from './PhotoThumbnail';
 import {StatusChip} from './StatusChip';
+import {TitleRow} from './TitleRow';
 import {Touchable} from './Touchable';
 
 /**
@@ -26,6 +27,12 @@ export function JobRow({job, title, detail}) {
     title: joinDetails(job.entityName, job.trapLabel),
     photos: job.photos,
   };
+  const outcome =
+    job.status === 'cleaned' ? (
+      <AppText variant="rowTitle">{formatLitres(job.volumeL)}</AppText>
+    ) : (
+      <StatusChip status="skipped" />
+    );
   return (
     <Column gap="sm" style={styles.container}>
       <Row gap="xs">
@@ -35,19 +42,11 @@ export function JobRow({job, title, detail}) {
         <Touchable
           onPress={() => navigation.navigate('Job', {job})}
           style={[styles.summary, firstPhotos.length > 0 && styles.indented]}>
-          <Column isFlexible>
-            <AppText variant="rowTitle" numberOfLines={2}>
-              {title}
-            </AppText>
-            <AppText variant="caption" tone="neutral">
-              {joinDetails(detail, formatRecentTime(job.cleanedAt, now))}
-            </AppText>
-          </Column>
-          {job.status === 'cleaned' ? (
-            <AppText variant="rowTitle">{formatLitres(job.volumeL)}</AppText>
-          ) : (
-            <StatusChip status="skipped" />
-          )}
+          <TitleRow
+            title={title}
+            subtitle={joinDetails(detail, formatRecentTime(job.cleanedAt, now))}
+            trailing={outcome}
+          />
         </Touchable>
       </Row>
       <JobEvidence job={job} />
@@ -60,9 +59,7 @@ const styles = StyleSheet.create({
   summary: {
     flex: 1,
     minHeight: sizes.touchTarget,
-    flexDirection: 'row',
-    alignItems: 'center',
-    gap: spacing.sm,
+    justifyContent: 'center',
     borderRadius: radii.plate,
   },
   indented: {paddingStart: spacing.sm},

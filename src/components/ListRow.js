@@ -1,11 +1,11 @@
 import {StyleSheet, View} from 'react-native';
 import {colors, sizes, spacing} from '../theme';
-import {AppText} from './AppText';
 import {ForwardChevron} from './Chevrons';
-import {Column, Row} from './Layout';
+import {Row} from './Layout';
+import {TitleRow} from './TitleRow';
 import {Touchable} from './Touchable';
 
-/** A row of a ListCard. `overline` stands above the title, and `children` below the whole row. */
+/** A row of a ListCard. `children` is rendered below the whole row. */
 export function ListRow({
   leading,
   overline,
@@ -18,25 +18,18 @@ export function ListRow({
 }) {
   const Container = containerProps.onPress ? Touchable : View;
   return (
-    <Container style={styles.container} {...containerProps}>
+    <Container
+      style={[styles.container, Boolean(children) && styles.tall]}
+      {...containerProps}>
       <Row>
         {leading}
-        <Column isFlexible>
-          {Boolean(overline) && (
-            <AppText variant="caption" tone="neutral">
-              {overline}
-            </AppText>
-          )}
-          <AppText variant="rowTitle" numberOfLines={2}>
-            {title}
-          </AppText>
-          {Boolean(subtitle) && (
-            <AppText variant="caption" tone="neutral" numberOfLines={3}>
-              {subtitle}
-            </AppText>
-          )}
-        </Column>
-        {trailing}
+        <TitleRow
+          overline={overline}
+          title={title}
+          subtitle={subtitle}
+          trailing={trailing}
+          style={styles.titleRow}
+        />
         {hasChevron && <ForwardChevron size={20} color={colors.textMuted} />}
       </Row>
       {children}
@@ -52,4 +45,6 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
   },
+  tall: {paddingBottom: spacing.lg},
+  titleRow: {flex: 1},
 });

@@ -52,6 +52,8 @@ i18next.use(initReactI18next).init({
     ar: {translation: ar},
   },
   interpolation: {escapeValue: false},
+  missingInterpolationHandler: (text, [placeholder]) =>
+    console.error(`No value for ${placeholder} in "${text}"`),
 });
 i18next.services.formatter.add('number', value => formatNumber(value));
 

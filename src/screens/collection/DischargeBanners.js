@@ -49,10 +49,9 @@ export function UnfinishedRequestBanners() {
         key={request.id}
         tone="warning"
         title={t('discharge.unrecordedTitle', {
-          name: request.entity.name,
           count: request.traps.length - request.jobs.length,
         })}
-        message={t('discharge.unrecordedMessage')}
+        message={t('discharge.unrecordedMessage', {name: request.entity.name})}
         onPress={() =>
           navigation.navigate('RequestDetail', {requestId: request.id})
         }

@@ -1,6 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {IconLabel} from '../../components/IconLabel';
 import {
@@ -9,7 +8,8 @@ import {
   MapPinIcon,
   PencilIcon,
 } from '../../components/icons';
-import {Column, Row} from '../../components/Layout';
+import {Row} from '../../components/Layout';
+import {TitleRow} from '../../components/TitleRow';
 import {formatTime} from '../../utils/format';
 import {RequestStatusChip} from './RequestStatusChip';
 
@@ -23,14 +23,10 @@ export function RequestCard({request}) {
       onPress={() =>
         navigation.navigate('RequestDetail', {requestId: request.id})
       }>
-      <Row>
-        <Column isFlexible>
-          <AppText variant="rowTitle" numberOfLines={2}>
-            {entity.name}
-          </AppText>
-        </Column>
-        <RequestStatusChip request={request} />
-      </Row>
+      <TitleRow
+        title={entity.name}
+        trailing={<RequestStatusChip request={request} />}
+      />
       <Row isWrapping>
         <IconLabel icon={ClockIcon} label={formatTime(request.scheduledAt)} />
         {Boolean(entity.area) && (

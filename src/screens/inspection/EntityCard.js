@@ -1,12 +1,12 @@
 import {useNavigation} from '@react-navigation/native';
 import {calculateDistance} from '@trapline/domain';
 import {useSelector} from 'react-redux';
-import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {IconLabel} from '../../components/IconLabel';
 import {DropletsIcon, NavigationIcon} from '../../components/icons';
-import {Column, Row} from '../../components/Layout';
+import {Row} from '../../components/Layout';
 import {StatusChip} from '../../components/StatusChip';
+import {TitleRow} from '../../components/TitleRow';
 import {useNow} from '../../hooks/useNow';
 import {getEntityStatus} from '../../store/selectors/entities';
 import {selectUserPosition} from '../../store/slices/entityFilters';
@@ -25,17 +25,11 @@ export function EntityCard({item, style}) {
       onPress={() =>
         navigation.navigate('EntityDetail', {entityId: entity.id})
       }>
-      <Row isTopAligned>
-        <Column isFlexible>
-          <AppText variant="rowTitle" numberOfLines={2}>
-            {entity.name}
-          </AppText>
-          <AppText variant="caption" tone="neutral" numberOfLines={1}>
-            {joinDetails(entity.area, entity.licenceNo)}
-          </AppText>
-        </Column>
-        <StatusChip status={getEntityStatus(item, now)} />
-      </Row>
+      <TitleRow
+        title={entity.name}
+        subtitle={joinDetails(entity.area, entity.licenceNo)}
+        trailing={<StatusChip status={getEntityStatus(item, now)} />}
+      />
       <Row isWrapping>
         {position && entity.lat !== null && (
           <IconLabel

@@ -11,7 +11,8 @@ export const MAX_PIN_COUNT = 500;
 
 const GRID_COLUMN_COUNT = 6;
 const STREET_LEVEL_DELTA = 0.008;
-const FIT_PADDING_RATIO = 1.2;
+// The search field and the controls cover the top and bottom of the map.
+const FIT_PADDING_RATIOS = {lat: 1.8, lng: 1.2};
 // A few wrong coordinates in a registry must not zoom the map out to the world.
 const FIT_OUTLIER_RATIO = 0.01;
 const WORLD_REGION = {
@@ -94,8 +95,8 @@ export function getRegionAround({lat, lng}, delta = STREET_LEVEL_DELTA) {
   };
 }
 
-function getExtent(values) {
-  const sorted = Float64Array.from(values).sort();
+function getExtent(entities, axis) {
+  const sorted = new Float64Array(entities.map(entity => entity[axis])).sort();
   const outlierCount = Math.floor(sorted.length * FIT_OUTLIER_RATIO);
   const [minimum, maximum] = [
     sorted[outlierCount],
@@ -105,7 +106,10 @@ function getExtent(values) {
     center: (minimum + maximum) / 2,
     delta: Math.min(
       WORLD_REGION.latitudeDelta,
-      Math.max(STREET_LEVEL_DELTA, (maximum - minimum) * FIT_PADDING_RATIO),
+      Math.max(
+        STREET_LEVEL_DELTA,
+        (maximum - minimum) * FIT_PADDING_RATIOS[axis],
+      ),
     ),
   };
 }
@@ -116,8 +120,8 @@ export function getRegionForItems(items) {
   if (entities.length === 0) {
     return WORLD_REGION;
   }
-  const lat = getExtent(entities.map(entity => entity.lat));
-  const lng = getExtent(entities.map(entity => entity.lng));
+  const lat = getExtent(entities, 'lat');
+  const lng = getExtent(entities, 'lng');
   return {
     latitude: lat.center,
     longitude: lng.center,

@@ -1,10 +1,10 @@
 import {useTranslation} from 'react-i18next';
-import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
-import {Column, Row} from '../../components/Layout';
+import {Row} from '../../components/Layout';
 import {Litres} from '../../components/Litres';
 import {PlateBadge} from '../../components/PlateBadge';
 import {StatusChip} from '../../components/StatusChip';
+import {TitleRow} from '../../components/TitleRow';
 import {useNow} from '../../hooks/useNow';
 import {isTicketStale} from '../../utils/dates';
 import {formatElapsedTime, joinDetails} from '../../utils/format';
@@ -36,17 +36,11 @@ export function TicketCard({ticket, onPress}) {
           <StatusChip status={ticket.status} />
         )}
       </Row>
-      <Row>
-        <Column isFlexible>
-          <AppText variant="rowTitle" numberOfLines={2}>
-            {ticket.company.name}
-          </AppText>
-          <AppText variant="caption" tone="neutral">
-            {joinDetails(ticket.number, ticket.driver.name)}
-          </AppText>
-        </Column>
-        <Litres value={ticket.measuredL ?? ticket.declaredL} />
-      </Row>
+      <TitleRow
+        title={ticket.company.name}
+        subtitle={joinDetails(ticket.number, ticket.driver.name)}
+        trailing={<Litres value={ticket.measuredL ?? ticket.declaredL} />}
+      />
     </Card>
   );
 }
