@@ -1,3 +1,5 @@
+const {availableParallelism} = require('node:os');
+
 // These packages publish ES modules, JSX or TypeScript, which Metro also transforms.
 const UNTRANSPILED_PACKAGES = [
   '@gorhom/[^/]+',
@@ -15,13 +17,14 @@ const UNTRANSPILED_PACKAGES = [
   'uuid',
 ];
 
-function createProject(platform) {
+function createProject(platform, ignoredPaths = []) {
   return {
     displayName: platform,
     preset: '@react-native/jest-preset',
     haste: {defaultPlatform: platform, platforms: [platform, 'native']},
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['**/*.test.js'],
+    testPathIgnorePatterns: ignoredPaths,
     resolver: '<rootDir>/test/jest/resolver.js',
     transform: {'\\.mjs$': 'babel-jest'},
     transformIgnorePatterns: [
@@ -36,6 +39,12 @@ function createProject(platform) {
 }
 
 module.exports = {
-  projects: ['ios', 'android'].map(createProject),
+  projects: [
+    // Nothing in test/offline depends on the platform, so it runs once.
+    createProject('ios', ['<rootDir>/test/offline/']),
+    createProject('android'),
+  ],
+  // Each worker also runs a server. Jest's default on two cores is one worker.
+  maxWorkers: Math.max(2, Math.floor(availableParallelism() / 2)),
   testTimeout: 60_000,
 };
