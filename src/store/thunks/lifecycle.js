@@ -1,3 +1,4 @@
+import {onlineApi} from '../../api/onlineApi';
 import {AppError} from '../../utils/errors';
 import {selectIsConnected, setConnected} from '../slices/connection';
 import {removeDraft} from '../slices/drafts';
@@ -51,11 +52,12 @@ export function launchApp(store) {
   };
 }
 
-/** Aborts all calls and retry timers and stops persisting. */
+/** Aborts all calls and timers and stops persisting. */
 export function shutDownApp() {
   return (dispatch, getState, {abortController, persistence}) => {
     abortController.abort();
     persistence.stopPersisting();
+    dispatch(onlineApi.util.resetApiState());
   };
 }
 
