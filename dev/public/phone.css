@@ -46,6 +46,11 @@ body > [style*='safe-area-inset'] {
   text-align: left !important;
 }
 
+/* As on a phone, each paragraph of a Text takes the direction of its own script. */
+[dir='auto'] {
+  unicode-bidi: plaintext;
+}
+
 /* Browser artefacts that a phone does not have */
 
 * {

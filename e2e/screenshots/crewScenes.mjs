@@ -34,7 +34,7 @@ async function captureEmptyStates(phone) {
 
 async function captureMissingTanker(phone) {
   await captureTabs(phone, ['Discharge', 'Requests'], 'no-tanker');
-  await phone.pressButton('1 trap');
+  await phone.pressButton('statuses.assigned');
   await phone.takeScreenshot('request-no-tanker');
 }
 
@@ -152,11 +152,28 @@ async function captureQueueStates(phone, server) {
 
 async function captureRejectedTicket(phone) {
   await phone.waitForText('was rejected');
-  await phone.takeScreenshot('requests-rejection-toast');
+  await phone.takeScreenshot('requests-rejection-notification');
+  await phone.page
+    .getByText('was rejected')
+    .first()
+    .waitFor({state: 'detached'});
   await phone.pressTab('tabs.Summary');
   await phone.pressButton('statuses.rejected');
-  await phone.page.getByText('was rejected').first().waitFor({state: 'hidden'});
   await phone.takeScreenshot('ticket-rejected');
+}
+
+async function captureApprovedTicket(phone) {
+  await phone.pressTab('tabs.Discharge');
+  await phone.pressButton('statuses.approved');
+  await phone.takeScreenshot('ticket-approved');
+  await phone.goBack();
+  await phone.pressTab('tabs.Requests');
+  await phone.pressButton('Nomad Cloud Kitchen');
+  await phone.takeScreenshot('request-no-coordinates');
+  await phone.goBack();
+  await phone.pressTab('requests.tabs.doneToday');
+  await phone.pressButton('statuses.collected');
+  await phone.takeScreenshot('request-collected');
 }
 
 export const CREW_SCENES = [
@@ -185,6 +202,7 @@ export const CREW_SCENES = [
   },
   {username: DRIVER, captureScene: captureRejectedTicket},
   {username: 'jose.ferreira', captureScene: captureNfcStates},
+  {username: 'jose.ferreira', captureScene: captureApprovedTicket},
   {username: DRIVER, hasRejection: true, captureScene: captureFormStates},
   {
     username: DRIVER,

@@ -1,4 +1,3 @@
-import {DEMO_PASSWORD} from '../../dev/demoData/index.mjs';
 import {captureTabs, INSPECTOR, openEntity} from './steps.mjs';
 
 async function captureListStates(phone) {
@@ -19,8 +18,11 @@ async function captureListStates(phone) {
 
 async function captureSelectedPin(phone) {
   await phone.pressTab('tabs.Map');
-  await phone.pressButton('map.showMyPosition');
-  await phone.pressFirstButton('Lantern Noodle Bar');
+  await phone.fillField('entities.searchPlaceholder', 'Saffron House Kitchen');
+  await phone.page
+    .getByTestId('cluster-map')
+    .getByRole('button', {name: 'Saffron House Kitchen'})
+    .click();
   await phone.takeScreenshot('map-selected-pin');
 }
 
@@ -74,26 +76,30 @@ export const INSPECTOR_SCENES = [
     username: INSPECTOR,
     arrangeDevice: controls =>
       controls.network.addFault({type: 'noResponse', url: '/traps'}),
-    captureScene: phone =>
-      captureTabs(phone, ['Reports', 'Entities'], 'loading'),
+    captureScene: phone => captureTabs(phone, ['Entities'], 'loading'),
   },
   {
     username: INSPECTOR,
     arrangeDevice: controls =>
       controls.network.addFault({type: 'lostResponse', url: '/traps'}),
-    captureScene: phone => captureTabs(phone, ['Reports', 'Entities'], 'error'),
+    captureScene: phone => captureTabs(phone, ['Entities'], 'error'),
   },
   {
-    username: 'new.inspector',
-    arrangeServer: server =>
-      server.importRows('users', [
-        {
-          username: 'new.inspector',
-          name: 'Noor Rahman',
-          role: 'inspector',
-          password: DEMO_PASSWORD,
-        },
-      ]),
-    captureScene: phone => captureTabs(phone, ['Reports'], 'empty'),
+    username: INSPECTOR,
+    arrangeDevice: controls =>
+      controls.network.addFault({type: 'noResponse', url: '/entities'}),
+    captureScene: phone => captureTabs(phone, ['Reports'], 'loading'),
+  },
+  {
+    username: INSPECTOR,
+    arrangeDevice: controls =>
+      controls.network.addFault({type: 'serverError', url: '/entities'}),
+    captureScene: phone => captureTabs(phone, ['Reports'], 'error'),
+  },
+  {
+    username: INSPECTOR,
+    isWriting: true,
+    arrangeServer: server => server.runSql('truncate entities cascade'),
+    captureScene: phone => captureTabs(phone, ['Entities', 'Reports'], 'empty'),
   },
 ];

@@ -66,7 +66,9 @@ async function captureBillingStates(phone) {
   });
   await phone.pressButton('billing.title');
   await phone.takeScreenshot('billing-loading');
-  await phone.waitForText('billing.billTo');
+  await phone.pressButton('review.correctTitle');
+  await phone.takeScreenshot('correct-measurement');
+  await phone.goBack();
   await phone.callControl('network.setOffline', true);
   await phone.takeScreenshot('billing-offline');
 }

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {spacing} from '../theme';
+import {sizes, spacing} from '../theme';
 import {AppText} from './AppText';
 import {BackChevron} from './Chevrons';
 import {IconButton} from './IconButton';
@@ -54,7 +54,7 @@ export function StackHeader(headerProps) {
 
 const styles = StyleSheet.create({
   header: {
-    minHeight: 70,
+    minHeight: sizes.header,
     paddingHorizontal: spacing.lg,
     paddingTop: spacing.sm,
     paddingBottom: spacing.md,

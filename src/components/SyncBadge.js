@@ -6,43 +6,54 @@ import {
   selectNeedsAttention,
   selectUnsyncedCount,
 } from '../store/selectors/queue';
-import {selectIsOnline} from '../store/slices/connection';
+import {selectIsCacheLoaded} from '../store/slices/cache';
+import {selectIsOnline, selectRefreshError} from '../store/slices/connection';
 import {radii, sizes} from '../theme';
 import {Chip} from './Chip';
 import {
   CloudCheckIcon,
   CloudUploadIcon,
+  RefreshIcon,
   TriangleAlertIcon,
   WifiOffIcon,
 } from './icons';
 import {Touchable} from './Touchable';
 
-function useBadgeProps() {
+function useChipProps() {
   const {t} = useTranslation();
   const count = useSelector(selectUnsyncedCount);
   const needsAttention = useSelector(selectNeedsAttention);
   const isOnline = useSelector(selectIsOnline);
-  if (count === 0) {
-    return isOnline
-      ? {label: t('sync.synced'), icon: CloudCheckIcon}
-      : {label: t('sync.offline'), icon: WifiOffIcon};
+  const refreshError = useSelector(selectRefreshError);
+  const isCacheLoaded = useSelector(selectIsCacheLoaded);
+
+  if (count > 0) {
+    const label = t('sync.unsyncedCount', {count});
+    return needsAttention
+      ? {label, icon: TriangleAlertIcon, tone: 'danger'}
+      : {label, icon: CloudUploadIcon, tone: 'warning'};
   }
-  const label = t('sync.unsyncedCount', {count});
-  return needsAttention
-    ? {label, icon: TriangleAlertIcon, tone: 'danger'}
-    : {label, icon: CloudUploadIcon, tone: 'warning'};
+  if (!isOnline) {
+    return {label: t('sync.offline'), icon: WifiOffIcon};
+  }
+  if (refreshError) {
+    return {label: t('sync.refreshFailed'), icon: RefreshIcon, tone: 'warning'};
+  }
+  return isCacheLoaded ? {label: t('sync.synced'), icon: CloudCheckIcon} : null;
 }
 
-/** Shows the number of unsynced records and opens their list. */
+/** Shows the sync state, with the number of unsynced records, and opens their list. */
 export function SyncBadge() {
   const navigation = useNavigation();
-  const badgeProps = useBadgeProps();
+  const chipProps = useChipProps();
   return (
-    <Touchable
-      onPress={() => navigation.navigate('UnsyncedRecords')}
-      style={styles.target}>
-      <Chip {...badgeProps} />
-    </Touchable>
+    chipProps && (
+      <Touchable
+        onPress={() => navigation.navigate('UnsyncedRecords')}
+        style={styles.target}>
+        <Chip {...chipProps} />
+      </Touchable>
+    )
   );
 }
 

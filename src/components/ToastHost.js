@@ -42,7 +42,7 @@ export function ToastHost() {
       config={TOAST_RENDERERS}
       useModal={false}
       showProgressBar={false}
-      topOffset={insets.top + spacing.xs}
+      topOffset={insets.top + sizes.header}
     />
   );
 }

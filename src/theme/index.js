@@ -42,6 +42,7 @@ export const radii = {plate: 6, field: 12, card: 16, sheet: 24, full: 999};
 export const sizes = {
   control: 56,
   touchTarget: 48,
+  header: 70,
   iconTile: 44,
   photoTile: 96,
   tabButtonOverhang: 26,

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useDispatch, useSelector} from 'react-redux';
 import {AppText} from '../../components/AppText';
 import {ListCard} from '../../components/Card';
@@ -10,7 +11,7 @@ import {LANGUAGES} from '../../languages/i18n';
 import {useServices} from '../../services/useServices';
 import {selectLanguage} from '../../store/slices/settings';
 import {saveLanguage} from '../../store/thunks/session';
-import {colors} from '../../theme';
+import {colors, spacing} from '../../theme';
 import {showErrorToast} from '../../utils/toasts';
 
 export function LanguageSheet({onClose}) {
@@ -30,22 +31,30 @@ export function LanguageSheet({onClose}) {
       <AppText role="heading" variant="heading">
         {t('language.title')}
       </AppText>
-      <ListCard>
-        {[null, ...Object.keys(LANGUAGES)].map(language => (
-          <ListRow
-            key={language}
-            role="radio"
-            aria-checked={language === chosenLanguage}
-            title={LANGUAGES[language]?.nativeName ?? t('language.followPhone')}
-            trailing={
-              language === chosenLanguage && (
-                <CheckIcon size={22} color={colors.primary} />
-              )
-            }
-            onPress={() => chooseLanguage(language)}
-          />
-        ))}
-      </ListCard>
+      <View style={styles.options}>
+        <ListCard>
+          {[null, ...Object.keys(LANGUAGES)].map(language => (
+            <ListRow
+              key={language}
+              role="radio"
+              aria-checked={language === chosenLanguage}
+              title={
+                LANGUAGES[language]?.nativeName ?? t('language.followPhone')
+              }
+              trailing={
+                language === chosenLanguage && (
+                  <CheckIcon size={22} color={colors.primary} />
+                )
+              }
+              onPress={() => chooseLanguage(language)}
+            />
+          ))}
+        </ListCard>
+      </View>
     </Sheet>
   );
 }
+
+const styles = StyleSheet.create({
+  options: {marginHorizontal: -spacing.lg},
+});

@@ -83,6 +83,13 @@ export function useTrapSelection(currentRequest) {
     selectTrap({...match, selectionMethod: 'nfc'});
   }
 
+  function showList() {
+    setIsScanning(false);
+    if (!currentRequest) {
+      navigation.navigate('Home', {screen: 'Requests'});
+    }
+  }
+
   const overlay = (
     <>
       {isScanning && (
@@ -90,6 +97,7 @@ export function useTrapSelection(currentRequest) {
           hint={t('nfc.trapHint')}
           alternativeLabel={t('nfc.chooseFromList')}
           onTagRead={handleTagRead}
+          onAlternative={showList}
           onClose={() => setIsScanning(false)}
         />
       )}

@@ -20,7 +20,6 @@ export function AmountCard({label, amount, currency, volumeM3, rate, isVoid}) {
         prefix={currency}
         value={formatAmount(amount)}
         tone={isVoid ? 'neutral' : undefined}
-        style={isVoid && styles.void}
       />
       <AppText
         variant="caption"
@@ -32,5 +31,4 @@ export function AmountCard({label, amount, currency, volumeM3, rate, isVoid}) {
 
 const styles = StyleSheet.create({
   card: {gap: spacing.xs, paddingVertical: spacing.xxl},
-  void: {textDecorationLine: 'line-through'},
 });

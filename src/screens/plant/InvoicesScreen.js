@@ -5,6 +5,7 @@ import {useInvoicesQuery} from '../../api/plant';
 import {AppText} from '../../components/AppText';
 import {Card} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';
+import {ErrorBanner} from '../../components/ErrorBanner';
 import {IconLabel} from '../../components/IconLabel';
 import {DropletsIcon, ReceiptTextIcon} from '../../components/icons';
 import {Column, Row} from '../../components/Layout';
@@ -109,6 +110,7 @@ export function InvoicesScreen({navigation}) {
           today={today}
           onChange={date => setChosenDate(date === today ? undefined : date)}
         />
+        {page && <ErrorBanner error={error} />}
       </Toolbar>
       <SectionList
         sections={[section]}

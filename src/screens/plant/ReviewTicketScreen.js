@@ -2,6 +2,7 @@ import {OPEN_TICKET_STATUSES} from '@trapline/domain';
 import {memo} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useTicketQuery} from '../../api/plant';
+import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {ListCard} from '../../components/Card';
 import {StackHeader} from '../../components/Headers';
@@ -11,8 +12,10 @@ import {PlateBadge} from '../../components/PlateBadge';
 import {Screen} from '../../components/Screen';
 import {SectionHeader} from '../../components/SectionHeader';
 import {ShareButton} from '../../components/ShareButton';
+import {useNow} from '../../hooks/useNow';
 import {formatNumber} from '../../languages/i18n';
-import {joinDetails} from '../../utils/format';
+import {isTicketStale} from '../../utils/dates';
+import {formatElapsedTime, joinDetails} from '../../utils/format';
 import {BillingButton} from './BillingButton';
 import {MeasurementFields} from './MeasurementFields';
 import {MeasurementSummary} from './MeasurementSummary';
@@ -33,6 +36,20 @@ const TicketJobs = memo(({jobs}) => (
     ))}
   </ListCard>
 ));
+
+function StaleBanner({ticket}) {
+  const {t} = useTranslation();
+  const now = useNow();
+  const title = joinDetails(
+    t('statuses.stale'),
+    formatElapsedTime(ticket.createdAt, now),
+  );
+  return (
+    isTicketStale(ticket, now) && (
+      <Banner tone="warning" title={title} message={t('review.staleMessage')} />
+    )
+  );
+}
 
 function TicketFooter({ticket, form, onDone}) {
   const {t} = useTranslation();
@@ -62,6 +79,7 @@ function TicketReview({ticket, onDone}) {
         />
       }
       footer={<TicketFooter ticket={ticket} form={form} onDone={onDone} />}>
+      <StaleBanner ticket={ticket} />
       {isPending ? (
         <MeasurementFields ticket={ticket} form={form} />
       ) : (

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useUnfinishedTicketsQuery} from '../../api/plant';
 import {EmptyState} from '../../components/EmptyState';
+import {ErrorBanner} from '../../components/ErrorBanner';
 import {TicketIcon} from '../../components/icons';
 import {LoadPlaceholder} from '../../components/LoadPlaceholder';
 import {Screen} from '../../components/Screen';
@@ -39,6 +40,7 @@ export function TicketsScreen({navigation}) {
       header={<PlantHeader title={t('tickets.title')} />}>
       <SectionList
         sections={sections}
+        header={ticketsBySection && error && <ErrorBanner error={error} />}
         placeholder={
           ticketsBySection ? (
             <EmptyState

@@ -1,6 +1,7 @@
 import {useTranslation} from 'react-i18next';
 import {useTicketsQuery} from '../../api/plant';
 import {EmptyState} from '../../components/EmptyState';
+import {ErrorBanner} from '../../components/ErrorBanner';
 import {TruckIcon} from '../../components/icons';
 import {LoadPlaceholder} from '../../components/LoadPlaceholder';
 import {SectionList} from '../../components/SectionList';
@@ -25,6 +26,7 @@ export function WaitingList({onTicketPress}) {
   return (
     <SectionList
       sections={[section]}
+      header={tickets && error && <ErrorBanner error={error} />}
       placeholder={
         tickets ? (
           <EmptyState

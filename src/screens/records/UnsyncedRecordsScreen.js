@@ -3,6 +3,7 @@ import {useSelector} from 'react-redux';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
+import {ErrorBanner} from '../../components/ErrorBanner';
 import {StackHeader} from '../../components/Headers';
 import {CloudCheckIcon, RefreshIcon, WifiOffIcon} from '../../components/icons';
 import {Screen} from '../../components/Screen';
@@ -15,6 +16,7 @@ import {
 } from '../../store/selectors/queue';
 import {
   selectIsOnline,
+  selectRefreshError,
   selectSendingEntryId,
 } from '../../store/slices/connection';
 import {
@@ -34,6 +36,7 @@ export function UnsyncedRecordsScreen() {
   const entries = useSelector(selectUnsyncedEntries);
   const sendingEntryId = useSelector(selectSendingEntryId);
   const isOnline = useSelector(selectIsOnline);
+  const refreshError = useSelector(selectRefreshError);
   const sync = useSyncNow();
 
   function getSectionKey(entry) {
@@ -69,7 +72,9 @@ export function UnsyncedRecordsScreen() {
       <SectionList
         sections={sections}
         header={
-          !isOnline && (
+          isOnline ? (
+            refreshError && <ErrorBanner error={refreshError} />
+          ) : (
             <Banner
               tone="warning"
               icon={WifiOffIcon}
