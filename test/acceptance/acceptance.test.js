@@ -1,4 +1,4 @@
-import {screen, waitFor} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import {
   cleanAllTraps,
   createDischargedTicket,
@@ -18,6 +18,7 @@ import {
   startRequest,
   TAG_IDS,
   waitForItems,
+  waitForNotifications,
 } from '../utils';
 
 const server = setUpTestServer();
@@ -181,14 +182,12 @@ test('10. notifies the driver and releases the jobs when a ticket is rejected', 
   await screen.findByText('Rejected');
 
   const {controls} = await renderApp({server, username: 'driver'});
-  await waitFor(() =>
-    expect(controls.notifications.getShownNotifications()).toMatchObject([
-      {
-        title: `Ticket ${ticket.number} was rejected`,
-        body: 'Engine oil in the load',
-      },
-    ]),
-  );
+  expect(await waitForNotifications(controls)).toMatchObject([
+    {
+      title: `Ticket ${ticket.number} was rejected`,
+      body: 'Engine oil in the load',
+    },
+  ]);
   await pressTab('Discharge');
   expect(await screen.findAllByRole('checkbox', {checked: true})).toHaveLength(
     3,

@@ -59,3 +59,18 @@ export function waitForItems(client, path, count = 1) {
     return items;
   });
 }
+
+/** Resolves with the name and the format signature of the one file given to the share sheet. */
+export async function waitForSharedFile({externalApps}) {
+  await waitFor(() => expect(externalApps.getSharedPdfs()).toHaveLength(1));
+  const [{fileName, bytes}] = externalApps.getSharedPdfs();
+  return {fileName, signature: Buffer.from(bytes).toString('ascii', 0, 4)};
+}
+
+export function waitForNotifications({notifications}, count = 1) {
+  return waitFor(() => {
+    const shownNotifications = notifications.getShownNotifications();
+    expect(shownNotifications).toHaveLength(count);
+    return shownNotifications;
+  });
+}
