@@ -2,12 +2,13 @@ import {useState} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {StatusBar, StyleSheet} from 'react-native';
 import {GestureHandlerRootView} from 'react-native-gesture-handler';
+import {Portal} from 'react-native-paper';
 import {SafeAreaProvider} from 'react-native-safe-area-context';
 import {Provider as StoreProvider} from 'react-redux';
+import {ClockProvider} from './components/ClockProvider';
 import {ErrorBoundary} from './components/ErrorBoundary';
 import {ThemeProvider} from './components/ThemeProvider';
 import {ToastHost} from './components/ToastHost';
-import {ClockProvider} from './hooks/useNow';
 import {i18n} from './languages/i18n';
 import {LaunchGate} from './navigation/LaunchGate';
 import {RootNavigator} from './navigation/RootNavigator';
@@ -33,7 +34,9 @@ export function App({services, safeAreaMetrics}) {
                 <ThemeProvider>
                   <LaunchGate>
                     <ErrorBoundary>
-                      <RootNavigator />
+                      <Portal.Host>
+                        <RootNavigator />
+                      </Portal.Host>
                     </ErrorBoundary>
                   </LaunchGate>
                   <ToastHost />

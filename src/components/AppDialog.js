@@ -1,5 +1,6 @@
+import {useEffect} from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
+import {Keyboard, KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {Dialog, Portal} from 'react-native-paper';
 import {colors, radii, spacing} from '../theme';
 import {AppText} from './AppText';
@@ -10,10 +11,11 @@ import {Column, Row} from './Layout';
 
 /**
  * A dialog that is open while it is mounted and stays above the keyboard.
+ * Text inputs in it must be uncontrolled, because Portal delivers a `value` one render late.
  *
  * @param {object} props
  * @param {object} [props.confirmButton] Props of the main Button.
- * @param {boolean} [props.hasInput] Ignores taps outside the dialog, which would lose typed text.
+ * @param {boolean} [props.hasTypedText] Ignores Back and taps outside the dialog, which would lose the text.
  */
 export function AppDialog({
   title,
@@ -21,20 +23,22 @@ export function AppDialog({
   error,
   confirmButton,
   dismissLabel,
-  hasInput,
+  hasTypedText,
   submitCount,
   onDismiss,
   children,
 }) {
   const {t} = useTranslation();
+  // KeyboardAvoidingView does not account for a keyboard that is open when it mounts.
+  useEffect(() => Keyboard.dismiss(), []);
   return (
     <Portal>
       <KeyboardAvoidingView behavior="padding" style={StyleSheet.absoluteFill}>
         <View style={styles.container}>
           <Dialog
             visible
-            dismissable={!hasInput}
-            dismissableBackButton
+            dismissable={!hasTypedText}
+            dismissableBackButton={!hasTypedText}
             onDismiss={onDismiss}
             style={styles.dialog}>
             <FormScrollView
@@ -68,7 +72,7 @@ export function AppDialog({
 const styles = StyleSheet.create({
   container: {flex: 1},
   dialog: {
-    maxHeight: '96%',
+    maxHeight: '100%',
     marginHorizontal: spacing.lg,
     marginVertical: 0,
     borderRadius: radii.sheet,

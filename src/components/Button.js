@@ -22,6 +22,7 @@ export const BUTTON_COLORS = {
  * @param {object} props
  * @param {keyof typeof BUTTON_COLORS} [props.variant]
  * @param {boolean} [props.isFlexible] Fills the free width of a Row.
+ * @param {boolean} [props.isPressable] False disables the button and keeps its colours.
  */
 export function Button({
   label,
@@ -31,6 +32,7 @@ export function Button({
   isFlexible,
   isLoading = false,
   isDisabled = false,
+  isPressable = true,
   ...touchableProps
 }) {
   const {backgroundColor, color} =
@@ -39,7 +41,7 @@ export function Button({
     <Touchable
       aria-label={label}
       aria-busy={isLoading}
-      disabled={isDisabled}
+      disabled={isDisabled || !isPressable}
       style={[
         styles.button,
         {backgroundColor},

@@ -17,6 +17,10 @@ registerTranslation('ar', ar);
 registerTranslation('en', en);
 registerTranslation('es', es);
 
+// The library scrolls to a month by its offset from the left, so in a
+// right-to-left layout Android shows an empty page.
+const LEFT_TO_RIGHT = {direction: 'ltr'};
+
 // The calendar library works in local Date objects. Both conversions are local,
 // so the day cannot shift.
 function toLocalDate(calendarDate) {
@@ -44,7 +48,7 @@ export function CalendarSheet({
       <AppText role="heading" variant="heading">
         {title}
       </AppText>
-      <View style={styles.calendar}>
+      <View style={[styles.calendar, LEFT_TO_RIGHT]}>
         <Calendar
           mode="single"
           locale={i18n.language}

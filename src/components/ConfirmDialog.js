@@ -20,7 +20,7 @@ export function ConfirmDialog({
     <AppDialog
       {...dialogProps}
       error={confirmation.error}
-      onDismiss={onDismiss}
+      onDismiss={() => !confirmation.isRunning && onDismiss()}
       confirmButton={{
         label: confirmLabel,
         variant: isDestructive ? 'danger' : 'primary',

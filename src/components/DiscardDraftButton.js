@@ -1,7 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
+import {useScreenExit} from '../hooks/useScreenExit';
 import {discardDraft} from '../store/thunks/drafts';
 import {Button} from './Button';
 import {ConfirmDialog} from './ConfirmDialog';
@@ -11,12 +11,12 @@ import {TrashIcon} from './icons';
 export function DiscardDraftButton({draftKey}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const navigation = useNavigation();
+  const {goBack} = useScreenExit();
   const [isConfirming, setIsConfirming] = useState(false);
 
   async function handleConfirm() {
     await dispatch(discardDraft(draftKey));
-    navigation.goBack();
+    goBack();
   }
 
   return (

@@ -1,6 +1,6 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useScreenExit} from '../hooks/useScreenExit';
 import {sizes, spacing} from '../theme';
 import {AppText} from './AppText';
 import {BackChevron} from './Chevrons';
@@ -36,7 +36,7 @@ export function TabHeader(headerProps) {
 
 export function StackHeader(headerProps) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const {goBack} = useScreenExit();
   return (
     <Header
       titleVariant="heading"
@@ -44,7 +44,7 @@ export function StackHeader(headerProps) {
         <IconButton
           icon={BackChevron}
           label={t('common.back')}
-          onPress={navigation.goBack}
+          onPress={goBack}
         />
       }
       {...headerProps}

@@ -1,8 +1,8 @@
 import {PHOTO_KINDS} from '@trapline/domain';
 import {useTranslation} from 'react-i18next';
 import {useNow} from '../hooks/useNow';
-import {formatDayAndTime, joinDetails} from '../utils/format';
-import {filterPhotosByKind} from '../utils/photos';
+import {formatDayAndTime} from '../utils/format';
+import {filterPhotosByKind, getJobAlbum} from '../utils/photos';
 import {AppText} from './AppText';
 import {Card} from './Card';
 import {DetailList} from './DetailList';
@@ -16,10 +16,7 @@ import {TrapFillGauge} from './TrapFillGauge';
 export function JobDetails({job}) {
   const {t} = useTranslation();
   const now = useNow();
-  const album = {
-    title: joinDetails(job.entityName, job.trapLabel),
-    photos: job.photos,
-  };
+  const album = getJobAlbum(job);
   return (
     <>
       {job.status === 'cleaned' && (

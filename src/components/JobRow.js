@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {useNow} from '../hooks/useNow';
 import {radii, sizes, spacing} from '../theme';
 import {formatLitres, formatRecentTime, joinDetails} from '../utils/format';
+import {getJobAlbum} from '../utils/photos';
 import {AppText} from './AppText';
 import {JobEvidence} from './JobEvidence';
 import {Column, Row} from './Layout';
@@ -23,10 +24,7 @@ export function JobRow({job, title, detail}) {
   const firstPhotos = PHOTO_KINDS.map(kind =>
     job.photos.find(photo => photo.kind === kind),
   ).filter(Boolean);
-  const album = {
-    title: joinDetails(job.entityName, job.trapLabel),
-    photos: job.photos,
-  };
+  const album = getJobAlbum(job);
   const outcome =
     job.status === 'cleaned' ? (
       <AppText variant="rowTitle">{formatLitres(job.volumeL)}</AppText>

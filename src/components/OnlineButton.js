@@ -4,5 +4,6 @@ import {Button} from './Button';
 
 /** A Button that is disabled while the server is unreachable. Its screen also shows OfflineBanner. */
 export function OnlineButton(buttonProps) {
-  return <Button {...buttonProps} isDisabled={!useSelector(selectIsOnline)} />;
+  const isOnline = useSelector(selectIsOnline);
+  return <Button {...buttonProps} isDisabled={!isOnline} />;
 }

@@ -1,4 +1,3 @@
-import {isBlank} from '@trapline/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormErrors} from '../hooks/useFormErrors';
@@ -7,36 +6,35 @@ import {ConfirmDialog} from './ConfirmDialog';
 import {Row} from './Layout';
 import {TextField} from './TextField';
 
-/** Asks for the required reason of an action, as a preset or free text, and passes it to `onConfirm`. */
+// Together with a preset, the reason stays under the API's limit.
+const MAX_TYPED_LENGTH = 1000;
+
+/** Asks for the required reason of an action, as a preset, free text or both, and passes it to `onConfirm`. */
 export function ReasonDialog({presets, onConfirm, ...dialogProps}) {
   const {t} = useTranslation();
-  const [reason, setReason] = useState('');
+  const [chosenPreset, setChosenPreset] = useState(null);
+  const [typedText, setTypedText] = useState('');
+  const reason = [chosenPreset, typedText.trim()].filter(Boolean).join('. ');
   const {visibleErrors, submitCount, validateForm} = useFormErrors({
-    reason: isBlank(reason) && t('errors.reason_required'),
+    reason: reason === '' && t('errors.reason_required'),
   });
-
-  // A preset replaces another preset and keeps whatever the user typed.
-  function applyPreset(preset) {
-    const typedText = presets
-      .reduce((text, other) => text.replace(other, ''), reason)
-      .replace(/^[.\s]+/, '');
-    setReason(isBlank(typedText) ? preset : `${preset}. ${typedText}`);
-  }
 
   return (
     <ConfirmDialog
       {...dialogProps}
-      hasInput
+      hasTypedText={typedText !== ''}
       submitCount={submitCount}
       validateForm={validateForm}
-      onConfirm={() => onConfirm(reason.trim())}>
+      onConfirm={() => onConfirm(reason)}>
       <Row gap="sm" isWrapping role="radiogroup">
         {presets.map(preset => (
           <ChoiceChip
             key={preset}
             label={preset}
-            isSelected={reason.startsWith(preset)}
-            onPress={() => applyPreset(preset)}
+            isSelected={preset === chosenPreset}
+            onPress={() =>
+              setChosenPreset(preset === chosenPreset ? null : preset)
+            }
           />
         ))}
       </Row>
@@ -44,8 +42,8 @@ export function ReasonDialog({presets, onConfirm, ...dialogProps}) {
         multiline
         label={t('common.reason')}
         placeholder={t('common.reasonPlaceholder')}
-        value={reason}
-        onChangeText={setReason}
+        maxLength={MAX_TYPED_LENGTH}
+        onChangeText={setTypedText}
         error={visibleErrors.reason}
       />
     </ConfirmDialog>

@@ -23,6 +23,11 @@ function Backdrop(backdropProps) {
   );
 }
 
+// The library's own background and handle have English accessibility labels.
+function Background({style}) {
+  return <View style={[style, styles.background]} />;
+}
+
 function Handle() {
   return <View style={styles.handle} />;
 }
@@ -48,33 +53,40 @@ export function Sheet({onClose, children, ...sheetProps}) {
 
   return (
     <Portal>
-      <BottomSheet
-        accessible={false}
-        enablePanDownToClose
-        topInset={insets.top}
-        backdropComponent={Backdrop}
-        handleComponent={Handle}
-        backgroundStyle={styles.background}
-        onClose={onClose}
-        {...sheetProps}>
-        <BottomSheetScrollView>
-          <View
-            aria-modal
-            onAccessibilityEscape={onClose}
-            style={[
-              styles.content,
-              {paddingBottom: Math.max(insets.bottom, spacing.lg)},
-            ]}>
-            {children}
-          </View>
-        </BottomSheetScrollView>
-      </BottomSheet>
+      <View
+        accessibilityViewIsModal
+        onAccessibilityEscape={onClose}
+        style={StyleSheet.absoluteFill}>
+        <BottomSheet
+          accessible={false}
+          enablePanDownToClose
+          topInset={insets.top}
+          backdropComponent={Backdrop}
+          handleComponent={Handle}
+          backgroundComponent={Background}
+          onClose={onClose}
+          {...sheetProps}>
+          <BottomSheetScrollView>
+            <View
+              style={[
+                styles.content,
+                {paddingBottom: Math.max(insets.bottom, spacing.lg)},
+              ]}>
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        </BottomSheet>
+      </View>
     </Portal>
   );
 }
 
 const styles = StyleSheet.create({
-  background: {borderRadius: radii.sheet, backgroundColor: colors.surface},
+  background: {
+    pointerEvents: 'none',
+    borderRadius: radii.sheet,
+    backgroundColor: colors.surface,
+  },
   handle: {
     width: 40,
     height: 4,

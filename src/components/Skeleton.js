@@ -4,7 +4,7 @@ import {colors, radii} from '../theme';
 import {Card} from './Card';
 import {Column} from './Layout';
 
-export function Skeleton({cardCount = 4}) {
+export function Skeleton({cardCount}) {
   const {t} = useTranslation();
   return (
     <Column

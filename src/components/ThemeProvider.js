@@ -3,13 +3,17 @@ import {useTranslation} from 'react-i18next';
 import {PaperProvider} from 'react-native-paper';
 import {useReducedMotion} from 'react-native-reanimated';
 import {createPaperTheme} from '../theme/paperTheme';
-import {BackChevron, ForwardChevron} from './Chevrons';
-import {ChevronDownIcon, ChevronUpIcon} from './icons';
+import {
+  ChevronDownIcon,
+  ChevronLeftIcon,
+  ChevronRightIcon,
+  ChevronUpIcon,
+} from './icons';
 
 // The calendar requests these icons from Paper by name. Drawing them here avoids an icon font.
 const ICONS_BY_NAME = {
-  'chevron-left': BackChevron,
-  'chevron-right': ForwardChevron,
+  'chevron-left': ChevronLeftIcon,
+  'chevron-right': ChevronRightIcon,
   'menu-down': ChevronDownIcon,
   'menu-up': ChevronUpIcon,
 };

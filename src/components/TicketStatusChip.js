@@ -1,11 +1,22 @@
+import {useTranslation} from 'react-i18next';
 import {useNow} from '../hooks/useNow';
 import {isTicketStale} from '../utils/dates';
+import {formatElapsedTime, joinDetails} from '../utils/format';
 import {StatusChip} from './StatusChip';
 
-/** @param {{ticket: import('../api/types').Ticket}} props */
-export function TicketStatusChip({ticket}) {
+/** @param {{ticket: import('../api/types').Ticket, hasWaitingTime?: boolean}} props */
+export function TicketStatusChip({ticket, hasWaitingTime}) {
+  const {t} = useTranslation();
   const now = useNow();
+  const status = isTicketStale(ticket, now) ? 'stale' : ticket.status;
+  const waitingTime =
+    hasWaitingTime &&
+    ticket.status === 'pending' &&
+    formatElapsedTime(ticket.createdAt, now);
   return (
-    <StatusChip status={isTicketStale(ticket, now) ? 'stale' : ticket.status} />
+    <StatusChip
+      status={status}
+      label={joinDetails(t(`statuses.${status}`), waitingTime)}
+    />
   );
 }

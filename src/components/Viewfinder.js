@@ -1,7 +1,7 @@
-import {useNavigation} from '@react-navigation/native';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {useScreenExit} from '../hooks/useScreenExit';
 import {colors, radii, sizes, spacing} from '../theme';
 import {AppText} from './AppText';
 import {IconButton} from './IconButton';
@@ -12,7 +12,7 @@ import {useBottomPadding} from './Screen';
 /** The full-bleed frame of a camera screen. `children` is the camera view. */
 export function Viewfinder({title, action, controls, children}) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const {goBack} = useScreenExit();
   const paddingTop = useSafeAreaInsets().top + spacing.xs;
   const paddingBottom = useBottomPadding();
   return (
@@ -24,7 +24,7 @@ export function Viewfinder({title, action, controls, children}) {
             variant="overlay"
             icon={CloseIcon}
             label={t('common.close')}
-            onPress={navigation.goBack}
+            onPress={goBack}
           />
           <View style={styles.title}>
             <AppText

@@ -2,7 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useServices} from '../services/useServices';
 import {showFailureToast} from '../utils/toasts';
 
-/** Opens other apps for an entity, and says so when the phone has none for the job. */
+/** Opens the maps app or the dialer for an entity, and shows an error when no app handles the link. */
 export function useLinks(entity) {
   const {t} = useTranslation();
   const {links} = useServices();

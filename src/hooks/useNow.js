@@ -1,30 +1,7 @@
-import {createContext, useContext, useEffect, useState} from 'react';
-import {useSelector} from 'react-redux';
-import {selectClockOffset} from '../store/slices/connection';
+import {createContext, useContext} from 'react';
 import {toCalendarDate} from '../utils/dates';
-import {useIsForeground} from './useIsForeground';
 
-const TICK_INTERVAL_MS = 60000;
-
-const ClockContext = createContext(null);
-
-/** Gives every screen the same time, so that selectors which take it stay memoized. */
-export function ClockProvider({children}) {
-  const [phoneTime, setPhoneTime] = useState(Date.now);
-  const clockOffset = useSelector(selectClockOffset);
-  const isForeground = useIsForeground();
-
-  useEffect(() => {
-    const updateTime = () => setPhoneTime(Date.now());
-    updateTime();
-    const timerId = setInterval(updateTime, TICK_INTERVAL_MS);
-    return () => clearInterval(timerId);
-  }, [isForeground, clockOffset]);
-
-  return (
-    <ClockContext value={phoneTime + clockOffset}>{children}</ClockContext>
-  );
-}
+export const ClockContext = createContext(null);
 
 /** Returns epoch milliseconds, corrected by the server's clock and updated each minute. */
 export function useNow() {

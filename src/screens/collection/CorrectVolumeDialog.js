@@ -38,7 +38,7 @@ export function CorrectVolumeDialog({job, onDismiss}) {
 
   return (
     <ConfirmDialog
-      hasInput
+      hasTypedText={volumeText !== '' || reason !== ''}
       title={t('discharge.correctTitle')}
       message={joinDetails(
         job.entityName,
@@ -57,7 +57,7 @@ export function CorrectVolumeDialog({job, onDismiss}) {
       <OfflineBanner />
       <LitresField
         label={t('discharge.correctVolume')}
-        value={volumeText}
+
         onChangeText={setVolumeText}
         error={visibleErrors.volume}
       />
@@ -75,7 +75,7 @@ export function CorrectVolumeDialog({job, onDismiss}) {
         multiline
         label={t('common.reason')}
         placeholder={t('discharge.correctionPlaceholder')}
-        value={reason}
+
         onChangeText={setReason}
         error={visibleErrors.reason}
       />

@@ -8,7 +8,7 @@ import {selectRequests} from '../../store/selectors/requests';
 import {selectUnresolvedRejections} from '../../store/selectors/tickets';
 import {CrewSetupBanner} from './CrewSetupBanner';
 
-/** What stands in the way of a discharge, or explains why jobs are back in the load. */
+/** The offline state, crew set-up problems, rejected tickets and refused jobs. */
 export function DischargeBanners() {
   const {t} = useTranslation();
   const navigation = useNavigation();

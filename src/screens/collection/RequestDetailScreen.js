@@ -16,6 +16,7 @@ import {SectionHeader} from '../../components/SectionHeader';
 import {ShareButton} from '../../components/ShareButton';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useNow} from '../../hooks/useNow';
+import {selectCleaningDraftContexts} from '../../store/selectors/drafts';
 import {selectRequest} from '../../store/selectors/requests';
 import {startRequest} from '../../store/thunks/collection';
 import {formatDayAndTime} from '../../utils/format';
@@ -24,6 +25,7 @@ import {CrewSetupBanner, useCrewSetupProblem} from './CrewSetupBanner';
 import {RequestStatusChip} from './RequestStatusChip';
 import {SiteCards} from './SiteCards';
 import {TrapRow} from './TrapRow';
+import {listSelectableTraps} from './trapSelection';
 import {useTrapSelection} from './useTrapSelection';
 import {WithdrawnRequestBanner} from './WithdrawnRequestBanner';
 
@@ -69,7 +71,8 @@ export function RequestDetailScreen({navigation, route}) {
   const request = useSelector(state =>
     selectRequest(state, route.params.requestId),
   );
-  const {selectTrap, startScan, overlay} = useTrapSelection(request);
+  const draftContexts = useSelector(selectCleaningDraftContexts);
+  const {openTrap, startScan, overlay} = useTrapSelection(request);
 
   if (!request) {
     return (
@@ -85,6 +88,7 @@ export function RequestDetailScreen({navigation, route}) {
     );
   }
 
+  const traps = listSelectableTraps(request, draftContexts);
   const footersByStatus = {
     assigned: <StartButton request={request} />,
     in_progress: (
@@ -114,13 +118,17 @@ export function RequestDetailScreen({navigation, route}) {
         })}
       />
       <ListCard>
-        {request.traps.map(trap => (
+        {traps.map(trap => (
           <TrapRow
             key={trap.id}
             request={request}
             trap={trap}
             onSelect={() =>
-              selectTrap({request, trapId: trap.id, selectionMethod: 'list'})
+              openTrap({
+                request: {...request, traps},
+                trapId: trap.id,
+                selectionMethod: 'list',
+              })
             }
           />
         ))}

@@ -7,7 +7,7 @@ import {
   DropletsIcon,
   InboxIcon,
 } from '../../components/icons';
-import {SectionList} from '../../components/SectionList';
+import {GroupedList} from '../../components/GroupedList';
 import {useToday} from '../../hooks/useNow';
 import {selectRequestsByTab} from '../../store/selectors/requests';
 import {groupBy} from '../../utils/collections';
@@ -38,7 +38,7 @@ export function RequestList({route: {name: tabName}}) {
   }));
 
   return (
-    <SectionList
+    <GroupedList
       sections={sections}
       placeholder={
         <CacheGate>

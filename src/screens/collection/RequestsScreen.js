@@ -49,13 +49,14 @@ function renderTabBar({state, navigation}) {
 
 export function RequestsScreen() {
   const {t} = useTranslation();
+  const today = useToday();
   return (
     <Screen
       isScrollable={false}
       header={
         <TabHeader
           title={t('requests.title')}
-          subtitle={formatWeekdayDate(useToday())}
+          subtitle={formatWeekdayDate(today)}
           trailing={<SyncBadge />}
         />
       }>

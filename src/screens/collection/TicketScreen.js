@@ -8,7 +8,7 @@ import {ShareButton} from '../../components/ShareButton';
 import {TicketStatusChip} from '../../components/TicketStatusChip';
 import {selectTicket} from '../../store/selectors/tickets';
 import {NOT_FOUND_ERROR} from '../../utils/errors';
-import {TicketPass} from './TicketPass';
+import {TicketCodeCard} from './TicketCodeCard';
 import {TicketTimeline} from './TicketTimeline';
 
 export function TicketScreen({navigation, route}) {
@@ -49,7 +49,7 @@ export function TicketScreen({navigation, route}) {
           onPress={() => navigation.popTo('Home', {screen: 'Discharge'})}
         />
       )}
-      <TicketPass ticket={ticket} />
+      <TicketCodeCard ticket={ticket} />
       <TicketTimeline ticket={ticket} />
     </Screen>
   );

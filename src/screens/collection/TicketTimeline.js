@@ -68,30 +68,29 @@ function listSteps(t, ticket, now) {
 
 export function TicketTimeline({ticket}) {
   const {t} = useTranslation();
+  const now = useNow();
   return (
     <ListCard>
-      {listSteps(t, ticket, useNow()).map(
-        ({icon, tone, label, detail, time}) => (
-          <Row key={label} accessible style={styles.step}>
-            <IconTile icon={icon} tone={tone} size={32} isRound />
-            <Column isFlexible>
-              <AppText
-                variant="rowTitle"
-                tone={tone === 'neutral' ? tone : undefined}>
-                {label}
-              </AppText>
-              {detail && (
-                <AppText variant="caption" tone="neutral">
-                  {detail}
-                </AppText>
-              )}
-            </Column>
-            <AppText variant="caption" tone="neutral">
-              {time}
+      {listSteps(t, ticket, now).map(({icon, tone, label, detail, time}) => (
+        <Row key={label} accessible style={styles.step}>
+          <IconTile icon={icon} tone={tone} size={32} isRound />
+          <Column isFlexible>
+            <AppText
+              variant="rowTitle"
+              tone={tone === 'neutral' ? tone : undefined}>
+              {label}
             </AppText>
-          </Row>
-        ),
-      )}
+            {detail && (
+              <AppText variant="caption" tone="neutral">
+                {detail}
+              </AppText>
+            )}
+          </Column>
+          <AppText variant="caption" tone="neutral">
+            {time}
+          </AppText>
+        </Row>
+      ))}
     </ListCard>
   );
 }

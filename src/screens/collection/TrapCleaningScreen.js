@@ -18,6 +18,7 @@ import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useDraft} from '../../hooks/useDraft';
 import {useFormErrors} from '../../hooks/useFormErrors';
 import {usePosition} from '../../hooks/usePosition';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import {selectRequest} from '../../store/selectors/requests';
 import {saveCleaning, skipTrap} from '../../store/thunks/collection';
 import {formatLitres} from '../../utils/format';
@@ -30,9 +31,10 @@ import {WithdrawnRequestBanner} from './WithdrawnRequestBanner';
 
 const SKIP_REASONS = ['noAccess', 'closed', 'refused', 'tankerFull'];
 
-export function TrapCleaningScreen({navigation, route: {params}}) {
+export function TrapCleaningScreen({route: {params}}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
+  const {goBack, popToTop} = useScreenExit();
   const request =
     useSelector(state => selectRequest(state, params.request.id)) ??
     params.request;
@@ -58,9 +60,9 @@ export function TrapCleaningScreen({navigation, route: {params}}) {
     if (
       request.traps.every(({id}) => id === trap.id || findTrapJob(request, id))
     ) {
-      navigation.popToTop();
+      popToTop();
     } else {
-      navigation.goBack();
+      goBack();
     }
   }
 

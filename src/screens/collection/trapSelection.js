@@ -1,9 +1,20 @@
 import {isRequestOpen, normalizeIdentifier} from '@trapline/domain';
+import {uniqueById} from '../../utils/collections';
 
 /** @typedef {import('../../store/selectors/requests').CrewRequest} CrewRequest */
 
 export function findTrapJob(request, trapId) {
   return request.jobs.find(job => job.trapId === trapId);
+}
+
+/** Returns the request's traps, and each trap that the office removed from it while it has a draft. */
+export function listSelectableTraps(request, draftContexts) {
+  const draftTraps = draftContexts
+    .filter(context => context.request.id === request.id)
+    .map(context =>
+      context.request.traps.find(({id}) => id === context.trapId),
+    );
+  return uniqueById([...request.traps, ...draftTraps]);
 }
 
 /** A trap's form opens for a draft, for a pending trap, and for a skipped one, since a cleaning replaces a skip. */

@@ -60,7 +60,7 @@ export function useTrapSelection(currentRequest) {
     navigation.navigate('TrapCleaning', {request, trapId, selectionMethod});
   }
 
-  function selectTrap(selection) {
+  function openTrap(selection) {
     if (selection.request.status === 'assigned') {
       setUnstartedSelection(selection);
     } else {
@@ -80,7 +80,7 @@ export function useTrapSelection(currentRequest) {
       };
     }
     setIsScanning(false);
-    selectTrap({...match, selectionMethod: 'nfc'});
+    openTrap({...match, selectionMethod: 'nfc'});
   }
 
   function showList() {
@@ -110,5 +110,5 @@ export function useTrapSelection(currentRequest) {
       )}
     </>
   );
-  return {selectTrap, startScan: () => setIsScanning(true), overlay};
+  return {openTrap, startScan: () => setIsScanning(true), overlay};
 }

@@ -1,4 +1,3 @@
-import {getTrapDueTime, getTrapStatus} from '@trapline/domain';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {ListCard} from '../../components/Card';
@@ -13,6 +12,7 @@ import {useNow} from '../../hooks/useNow';
 import {CHECKLIST_QUESTIONS, COMPLIANT_ANSWERS} from '../../utils/checklist';
 import {formatTrapSummary} from '../../utils/format';
 import {FillLevelField} from './FillLevelField';
+import {getTrapSchedule} from './trapSchedule';
 import {YesNoQuestion} from './YesNoQuestion';
 
 function ExpandedItem({title, item: {trap, answers}, onChange}) {
@@ -28,14 +28,7 @@ function ExpandedItem({title, item: {trap, answers}, onChange}) {
           : t('inspection.unregisteredTrapHint')
       }
       trailing={
-        trap && (
-          <StatusChip
-            status={getTrapStatus(
-              getTrapDueTime(trap.lastCleanedAt, trap.cleaningIntervalDays),
-              now,
-            )}
-          />
-        )
+        trap && <StatusChip status={getTrapSchedule(trap, now).status} />
       }>
       <Row gap="sm">
         <Button
@@ -46,14 +39,13 @@ function ExpandedItem({title, item: {trap, answers}, onChange}) {
           label={t('inspection.allFine')}
           onPress={() => mergeAnswers(COMPLIANT_ANSWERS)}
         />
-        {answers && (
-          <Button
-            variant="neutral"
-            isCompact
-            label={t('inspection.clearAnswers')}
-            onPress={() => onChange(undefined)}
-          />
-        )}
+        <Button
+          isDisabled={!answers}
+          variant="neutral"
+          isCompact
+          label={t('inspection.clearAnswers')}
+          onPress={() => onChange(undefined)}
+        />
       </Row>
       {CHECKLIST_QUESTIONS.map(question => (
         <YesNoQuestion

@@ -1,4 +1,3 @@
-import {getTrapDueTime} from '@trapline/domain';
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {Banner} from '../../components/Banner';
@@ -29,6 +28,7 @@ import {sortByNumber} from '../../utils/collections';
 import {NOT_FOUND_ERROR} from '../../utils/errors';
 import {joinDetails} from '../../utils/format';
 import {EntityHistory} from './EntityHistory';
+import {getTrapSchedule} from './trapSchedule';
 import {TrapStatusRow} from './TrapStatusRow';
 
 function AddressCard({entity}) {
@@ -81,8 +81,9 @@ export function EntityDetailScreen({navigation, route}) {
   }
 
   const {entity} = item;
-  const traps = sortByNumber(item.traps, trap =>
-    getTrapDueTime(trap.lastCleanedAt, trap.cleaningIntervalDays),
+  const traps = sortByNumber(
+    item.traps,
+    trap => getTrapSchedule(trap, now).dueAt,
   );
   return (
     <Screen

@@ -85,7 +85,7 @@ export function EntityMap() {
   const allItems = useSelector(selectEntityItems);
   const {filters, items, location, changeFilters} = useEntityFilters();
   const mapItems = useDebouncedValue(items, FILTER_DELAY_MS);
-  const placeFilterKey = useDebouncedValue(
+  const regionFilterKey = useDebouncedValue(
     `${filters.area}:${filters.searchText}`,
     FILTER_DELAY_MS,
   );
@@ -111,10 +111,10 @@ export function EntityMap() {
       mapRef.current.animateToRegion(getRegionForItems(items));
     }
   });
-  useEffect(() => showMatches(), [placeFilterKey]);
+  useEffect(() => showMatches(), [regionFilterKey]);
 
   // ClusterMap rebuilds its index when either handler changes identity.
-  const selectPin = useCallback(id => {
+  const handlePinPress = useCallback(id => {
     Keyboard.dismiss();
     setSelectedId(id);
   }, []);
@@ -147,8 +147,8 @@ export function EntityMap() {
         selectedPinId={selectedId}
         userPosition={filters.position}
         onRegionChange={setRegion}
-        onPinPress={selectPin}
-        onMapPress={() => selectPin(null)}
+        onPinPress={handlePinPress}
+        onMapPress={() => handlePinPress(null)}
         onGridClusterPress={zoomToCluster}
       />
       <EntityToolbar

@@ -1,7 +1,7 @@
 import {INSPECTION_RESULTS} from '@trapline/domain';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useDispatch} from 'react-redux';
+import {useDispatch, useSelector} from 'react-redux';
 import {Button} from '../../components/Button';
 import {Chip} from '../../components/Chip';
 import {DiscardDraftButton} from '../../components/DiscardDraftButton';
@@ -19,6 +19,8 @@ import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useDraft} from '../../hooks/useDraft';
 import {useFormErrors} from '../../hooks/useFormErrors';
 import {useToday} from '../../hooks/useNow';
+import {useScreenExit} from '../../hooks/useScreenExit';
+import {selectEntityItem} from '../../store/selectors/entities';
 import {submitInspection} from '../../store/thunks/inspection';
 import {ChecklistItem} from './ChecklistItem';
 import {FollowUpField} from './FollowUpField';
@@ -28,14 +30,18 @@ import {
   validateInspectionDraft,
 } from './inspectionForm';
 
-export function InspectionFormScreen({navigation, route: {params}}) {
+export function InspectionFormScreen({route: {params}}) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
+  const {replaceScreen} = useScreenExit();
+  const currentTraps = useSelector(
+    state => selectEntityItem(state, params.entity.id)?.traps,
+  );
   const {draft, isStored, setValues, storageError} = useDraft(() =>
     createInspectionDraft(params),
   );
   const {values} = draft;
-  const items = listChecklistItems(draft, params.traps);
+  const items = listChecklistItems(draft, currentTraps ?? []);
   const checklist = items.map(item => item.row).filter(Boolean);
   const {visibleErrors, submitCount, validateForm} = useFormErrors(
     validateInspectionDraft(values, items, useToday()),
@@ -47,7 +53,7 @@ export function InspectionFormScreen({navigation, route: {params}}) {
   const submission = useAsyncAction(async () => {
     if (validateForm()) {
       await dispatch(submitInspection(draft, checklist));
-      navigation.replace('InspectionReport', {inspectionId: draft.id});
+      replaceScreen('InspectionReport', {inspectionId: draft.id});
     }
   });
 

@@ -11,7 +11,7 @@ import {
 import {IconTile} from '../../components/IconTile';
 import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
-import {SectionList} from '../../components/SectionList';
+import {GroupedList} from '../../components/GroupedList';
 import {StatusChip} from '../../components/StatusChip';
 import {SyncBadge} from '../../components/SyncBadge';
 import {useLastSyncText} from '../../hooks/useLastSyncText';
@@ -63,7 +63,9 @@ function FollowUpRow({followUp: {entity, inspection}, onPress}) {
 export function ReportsScreen({navigation}) {
   const {t} = useTranslation();
   const now = useNow();
-  const lastDueDate = addDays(useToday(), FOLLOW_UP_NOTICE_DAYS);
+  const today = useToday();
+  const lastSyncText = useLastSyncText();
+  const lastDueDate = addDays(today, FOLLOW_UP_NOTICE_DAYS);
   const draftContexts = useSelector(selectInspectionDraftContexts);
   const followUps = useSelector(selectFollowUps).filter(
     ({inspection}) => inspection.followUpDate <= lastDueDate,
@@ -115,11 +117,11 @@ export function ReportsScreen({navigation}) {
       header={
         <TabHeader
           title={t('reports.title')}
-          subtitle={useLastSyncText()}
+          subtitle={lastSyncText}
           trailing={<SyncBadge />}
         />
       }>
-      <SectionList
+      <GroupedList
         sections={sections}
         placeholder={
           <CacheGate>

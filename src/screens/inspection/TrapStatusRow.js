@@ -1,21 +1,20 @@
-import {getTrapDueTime, getTrapStatus, MS_PER_DAY} from '@trapline/domain';
+import {MS_PER_DAY} from '@trapline/domain';
 import {useTranslation} from 'react-i18next';
+import {Chip} from '../../components/Chip';
 import {Gauge} from '../../components/Gauge';
 import {ListRow} from '../../components/ListRow';
 import {STATUS_STYLES, StatusChip} from '../../components/StatusChip';
-import {Chip} from '../../components/Chip';
 import {useNow} from '../../hooks/useNow';
 import {formatShortDate, joinDetails} from '../../utils/format';
 import {describeDueTime} from './trapDescriptions';
+import {getTrapSchedule} from './trapSchedule';
 
 /** @param {{trap: import('../../store/slices/registry').CachedTrap}} props */
-export function TrapStatusRow({
-  trap: {label, lastCleanedAt, cleaningIntervalDays},
-}) {
+export function TrapStatusRow({trap}) {
+  const {label, lastCleanedAt, cleaningIntervalDays} = trap;
   const {t} = useTranslation();
   const now = useNow();
-  const dueAt = getTrapDueTime(lastCleanedAt, cleaningIntervalDays);
-  const status = getTrapStatus(dueAt, now);
+  const {dueAt, status} = getTrapSchedule(trap, now);
   const {tone} = STATUS_STYLES[status];
   const elapsedDays =
     lastCleanedAt === null

@@ -52,8 +52,11 @@ function buildChecklistRow(trap, {fillText, ...answers} = {}) {
  * @param {object[]} currentTraps Adds the traps registered since the draft began.
  */
 export function listChecklistItems({context, values}, currentTraps) {
-  const traps = uniqueById([...currentTraps, ...context.traps]);
-  return (traps.length > 0 ? traps : [null]).map(trap => {
+  const traps = uniqueById([...context.traps, ...currentTraps]);
+  const isUnregistered =
+    traps.length === 0 ||
+    values.answersByTrap[UNREGISTERED_TRAP_KEY] !== undefined;
+  return (isUnregistered ? [null] : traps).map(trap => {
     const key = trap?.id ?? UNREGISTERED_TRAP_KEY;
     const answers = values.answersByTrap[key];
     return {key, trap, answers, row: buildChecklistRow(trap, answers)};

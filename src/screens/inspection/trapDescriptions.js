@@ -1,7 +1,8 @@
-import {getTrapDueTime, getTrapStatus, MS_PER_DAY} from '@trapline/domain';
+import {MS_PER_DAY} from '@trapline/domain';
 import {i18n} from '../../languages/i18n';
 import {getEntityStatus} from '../../store/selectors/entities';
 import {formatShortDate} from '../../utils/format';
+import {getTrapSchedule} from './trapSchedule';
 
 /** For example "12 days overdue" or "Due in 4 days". */
 export function describeDueTime(dueAt, now) {
@@ -31,11 +32,7 @@ export function describeEntityTraps(item, now) {
   }
   if (status === 'overdue' && traps.length > 1) {
     const overdueTraps = traps.filter(
-      trap =>
-        getTrapStatus(
-          getTrapDueTime(trap.lastCleanedAt, trap.cleaningIntervalDays),
-          now,
-        ) === 'overdue',
+      trap => getTrapSchedule(trap, now).status === 'overdue',
     );
     return i18n.t('entities.trapsOverdue', {
       overdue: overdueTraps.length,

@@ -12,35 +12,37 @@ import {StackHeader} from '../../components/Headers';
 import {PencilIcon, ReceiptTextIcon} from '../../components/icons';
 import {LoadPlaceholder} from '../../components/LoadPlaceholder';
 import {OfflineBanner} from '../../components/OfflineBanner';
-import {OnlineButton} from '../../components/OnlineButton';
 import {PlaceholderScreen} from '../../components/PlaceholderScreen';
 import {Screen} from '../../components/Screen';
 import {StatusChip} from '../../components/StatusChip';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useRecordId} from '../../hooks/useRecordId';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import {isRefusal} from '../../utils/errors';
 import {formatDate, formatLitres, formatRate} from '../../utils/format';
 import {showSuccessToast} from '../../utils/toasts';
 import {AmountCard} from './AmountCard';
 import {ApprovalNoteBanner} from './ApprovalNoteBanner';
 import {BillingButton} from './BillingButton';
+import {IrreversibleButton} from './IrreversibleButton';
 
-function IssueInvoiceFooter({charge, onIssued}) {
+function IssueInvoiceFooter({charge}) {
   const {t} = useTranslation();
   const [issueInvoice] = useIssueInvoiceMutation();
+  const {replaceScreen} = useScreenExit();
   const {assignId} = useRecordId();
   const submission = useAsyncAction(async () => {
     const invoice = await issueInvoice(
       assignId({ticketId: charge.ticketId, expectedAmount: charge.amount}),
     ).unwrap();
     showSuccessToast(t('billing.issued'));
-    onIssued(invoice);
+    replaceScreen('Invoice', {invoiceId: invoice.id});
   });
   return (
     <>
       <OfflineBanner />
       <ErrorBanner error={submission.error} />
-      <OnlineButton
+      <IrreversibleButton
         icon={ReceiptTextIcon}
         label={t('billing.issue')}
         isLoading={submission.isRunning}
@@ -81,12 +83,7 @@ export function BillingScreen({navigation, route}) {
   const footer = ticket.invoiceId ? (
     <BillingButton ticket={ticket} />
   ) : (
-    <IssueInvoiceFooter
-      charge={charge}
-      onIssued={invoice =>
-        navigation.replace('Invoice', {invoiceId: invoice.id})
-      }
-    />
+    <IssueInvoiceFooter charge={charge} />
   );
   return (
     <Screen isRefreshable header={header} footer={footer}>

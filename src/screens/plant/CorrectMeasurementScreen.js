@@ -31,7 +31,7 @@ export function CorrectMeasurementScreen({navigation, route}) {
     }
   });
 
-  // The screen closes in an effect, after the render that lifts UnsavedInputGuard.
+  // The screen closes in an effect, after the render that disables UnsavedInputGuard.
   useEffect(() => {
     if (isSaved) {
       navigation.goBack();

@@ -1,5 +1,5 @@
 import {isBlank} from '@trapline/domain';
-import {useRef, useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {NfcIcon, QrCodeIcon} from '../../components/icons';
@@ -21,8 +21,15 @@ export function GateScreen({navigation, route}) {
   const [searchText, setSearchText] = useState('');
   const [isReadingTag, setIsReadingTag] = useState(false);
   const debouncedText = useDebouncedValue(searchText, SEARCH_DELAY_MS);
-  const nfcTagId = route.params?.nfcTagId;
+  const {nfcTagId, shouldFocusSearch} = route.params ?? {};
   const hasSearchText = !isBlank(searchText) && !isBlank(debouncedText);
+
+  useEffect(() => {
+    if (shouldFocusSearch) {
+      searchRef.current.focus();
+      navigation.setParams({shouldFocusSearch: false});
+    }
+  }, [navigation, shouldFocusSearch]);
 
   function setLookup(lookup) {
     setSearchText(lookup.searchText ?? '');

@@ -13,7 +13,7 @@ import {ListRow} from '../../components/ListRow';
 import {LoadPlaceholder} from '../../components/LoadPlaceholder';
 import {Quantity} from '../../components/Quantity';
 import {Screen, Toolbar} from '../../components/Screen';
-import {SectionList} from '../../components/SectionList';
+import {GroupedList} from '../../components/GroupedList';
 import {StatusChip} from '../../components/StatusChip';
 import {useToday} from '../../hooks/useNow';
 import {formatAmount, formatCubicMetres, joinDetails} from '../../utils/format';
@@ -112,7 +112,7 @@ export function InvoicesScreen({navigation}) {
         />
         {page && <ErrorBanner error={error} />}
       </Toolbar>
-      <SectionList
+      <GroupedList
         sections={[section]}
         header={page?.totals.map(total => (
           <DayTotalCard key={total.currency} total={total} />

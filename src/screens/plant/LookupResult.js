@@ -8,7 +8,7 @@ import {IconTile} from '../../components/IconTile';
 import {ListRow} from '../../components/ListRow';
 import {LoadPlaceholder} from '../../components/LoadPlaceholder';
 import {PlateBadge} from '../../components/PlateBadge';
-import {SectionList} from '../../components/SectionList';
+import {GroupedList} from '../../components/GroupedList';
 import {TicketRow} from '../../components/TicketRow';
 import {uniqueById} from '../../utils/collections';
 import {formatLitres, joinDetails} from '../../utils/format';
@@ -66,7 +66,7 @@ export function LookupResult({lookup, onTicketPress, onClear}) {
     </EmptyState>
   );
   return (
-    <SectionList
+    <GroupedList
       sections={[section]}
       header={tickets?.length > 0 && <TankerIdentity tickets={tickets} />}
       ListFooterComponent={clearButton}

@@ -12,6 +12,7 @@ import {Screen} from '../../components/Screen';
 import {Viewfinder} from '../../components/Viewfinder';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useCameraAccess} from '../../hooks/useCameraAccess';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import {useServices} from '../../services/useServices';
 import {colors, radii} from '../../theme';
 import {AppError} from '../../utils/errors';
@@ -27,6 +28,7 @@ export function ScanTicketScreen({navigation}) {
   const cameraAccess = useCameraAccess();
   const [fetchTickets] = useLazyTicketsQuery();
   const [isReadingTag, setIsReadingTag] = useState(false);
+  const {replaceScreen} = useScreenExit();
   const lastScanRef = useRef({});
 
   const lookup = useAsyncAction(async code => {
@@ -37,7 +39,7 @@ export function ScanTicketScreen({navigation}) {
     if (!ticket) {
       throw new AppError('ticket_code_unknown');
     }
-    navigation.replace('ReviewTicket', {ticketId: ticket.id});
+    replaceScreen('ReviewTicket', {ticketId: ticket.id});
   });
 
   function handleCodeScanned(code) {
@@ -55,6 +57,10 @@ export function ScanTicketScreen({navigation}) {
     navigation.popTo('Home', {screen: 'Gate', params});
   }
 
+  function openSearch() {
+    openGate({shouldFocusSearch: true});
+  }
+
   const alternatives = (
     <Row>
       <Button
@@ -69,12 +75,12 @@ export function ScanTicketScreen({navigation}) {
         isFlexible
         icon={SearchIcon}
         label={t('gate.enterByHand')}
-        onPress={openGate}
+        onPress={openSearch}
       />
       {isReadingTag && (
         <TankerTagSheet
           onTagRead={nfcTagId => openGate({nfcTagId})}
-          onEnterPlate={openGate}
+          onEnterPlate={openSearch}
           onClose={() => setIsReadingTag(false)}
         />
       )}

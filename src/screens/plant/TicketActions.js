@@ -1,4 +1,3 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useUpdateTicketMutation} from '../../api/plant';
@@ -7,7 +6,9 @@ import {OfflineBanner} from '../../components/OfflineBanner';
 import {OnlineButton} from '../../components/OnlineButton';
 import {ReasonDialog} from '../../components/ReasonDialog';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import {showErrorToast, showSuccessToast} from '../../utils/toasts';
+import {IrreversibleButton} from './IrreversibleButton';
 
 const REJECT_REASONS = [
   'solidWaste',
@@ -19,7 +20,7 @@ const REJECT_REASONS = [
 /** The footer of a pending or approved ticket. */
 export function TicketActions({ticket, form}) {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const {replaceScreen} = useScreenExit();
   const [updateTicket] = useUpdateTicketMutation();
   const [isRejecting, setIsRejecting] = useState(false);
   const sendAction = (action, body) =>
@@ -34,7 +35,7 @@ export function TicketActions({ticket, form}) {
   async function dischargeTicket() {
     const {invoiceId} = await sendAction('discharge');
     if (!invoiceId) {
-      navigation.replace('Billing', {ticketId: ticket.id});
+      replaceScreen('Billing', {ticketId: ticket.id});
     }
   }
 
@@ -50,6 +51,7 @@ export function TicketActions({ticket, form}) {
   }
 
   const isPending = ticket.status === 'pending';
+  const MainButton = isPending ? OnlineButton : IrreversibleButton;
   const mainAction = useAsyncAction(
     isPending ? approveTicket : dischargeTicket,
     {onError: showErrorToast},
@@ -65,7 +67,7 @@ export function TicketActions({ticket, form}) {
             onPress={() => setIsRejecting(true)}
           />
         )}
-        <OnlineButton
+        <MainButton
           isFlexible
           label={isPending ? t('review.approve') : t('review.markDischarged')}
           isLoading={mainAction.isRunning}

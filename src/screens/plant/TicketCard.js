@@ -1,28 +1,10 @@
-import {useTranslation} from 'react-i18next';
 import {Card} from '../../components/Card';
 import {Row} from '../../components/Layout';
 import {Litres} from '../../components/Litres';
 import {PlateBadge} from '../../components/PlateBadge';
-import {StatusChip} from '../../components/StatusChip';
+import {TicketStatusChip} from '../../components/TicketStatusChip';
 import {TitleRow} from '../../components/TitleRow';
-import {useNow} from '../../hooks/useNow';
-import {isTicketStale} from '../../utils/dates';
-import {formatElapsedTime, joinDetails} from '../../utils/format';
-
-function WaitingTimeChip({ticket}) {
-  const {t} = useTranslation();
-  const now = useNow();
-  const status = isTicketStale(ticket, now) ? 'stale' : 'pending';
-  return (
-    <StatusChip
-      status={status}
-      label={joinDetails(
-        t(`statuses.${status}`),
-        formatElapsedTime(ticket.createdAt, now),
-      )}
-    />
-  );
-}
+import {joinDetails} from '../../utils/format';
 
 /** @param {{ticket: import('../../api/types').Ticket, onPress: () => void}} props */
 export function TicketCard({ticket, onPress}) {
@@ -30,11 +12,7 @@ export function TicketCard({ticket, onPress}) {
     <Card onPress={onPress}>
       <Row isSpread isWrapping>
         <PlateBadge plate={ticket.tanker.plate} />
-        {ticket.status === 'pending' ? (
-          <WaitingTimeChip ticket={ticket} />
-        ) : (
-          <StatusChip status={ticket.status} />
-        )}
+        <TicketStatusChip ticket={ticket} hasWaitingTime />
       </Row>
       <TitleRow
         title={ticket.company.name}

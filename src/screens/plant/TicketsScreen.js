@@ -5,7 +5,7 @@ import {ErrorBanner} from '../../components/ErrorBanner';
 import {TicketIcon} from '../../components/icons';
 import {LoadPlaceholder} from '../../components/LoadPlaceholder';
 import {Screen} from '../../components/Screen';
-import {SectionList} from '../../components/SectionList';
+import {GroupedList} from '../../components/GroupedList';
 import {formatNumber} from '../../languages/i18n';
 import {PlantHeader} from './PlantHeader';
 import {TicketCard} from './TicketCard';
@@ -38,7 +38,7 @@ export function TicketsScreen({navigation}) {
     <Screen
       isScrollable={false}
       header={<PlantHeader title={t('tickets.title')} />}>
-      <SectionList
+      <GroupedList
         sections={sections}
         header={ticketsBySection && error && <ErrorBanner error={error} />}
         placeholder={

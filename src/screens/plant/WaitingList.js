@@ -4,7 +4,7 @@ import {EmptyState} from '../../components/EmptyState';
 import {ErrorBanner} from '../../components/ErrorBanner';
 import {TruckIcon} from '../../components/icons';
 import {LoadPlaceholder} from '../../components/LoadPlaceholder';
-import {SectionList} from '../../components/SectionList';
+import {GroupedList} from '../../components/GroupedList';
 import {TicketCard} from './TicketCard';
 import {usePollingOptions} from './usePollingOptions';
 
@@ -24,7 +24,7 @@ export function WaitingList({onTicketPress}) {
     ),
   };
   return (
-    <SectionList
+    <GroupedList
       sections={[section]}
       header={tickets && error && <ErrorBanner error={error} />}
       placeholder={

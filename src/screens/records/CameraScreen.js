@@ -14,6 +14,8 @@ import {Touchable} from '../../components/Touchable';
 import {Viewfinder} from '../../components/Viewfinder';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useCameraAccess} from '../../hooks/useCameraAccess';
+import {useDeferredRemoval} from '../../hooks/useDeferredRemoval';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import {useServices} from '../../services/useServices';
 import {selectDraft} from '../../store/selectors/drafts';
 import {saveDraftPhoto} from '../../store/thunks/drafts';
@@ -40,10 +42,11 @@ function Shutter({isDisabled, isBusy, onPress}) {
 }
 
 /** Adds photos to a draft, from the camera or, when that is unavailable, from the gallery. */
-export function CameraScreen({navigation, route}) {
+export function CameraScreen({route}) {
   const {initialDraft, kind, subject} = route.params;
   const {t} = useTranslation();
   const dispatch = useDispatch();
+  const {goBack} = useScreenExit();
   const {camera, gallery, photoFiles} = useServices();
   const cameraAccess = useCameraAccess();
   const cameraRef = useRef(null);
@@ -74,11 +77,13 @@ export function CameraScreen({navigation, route}) {
   const galleryPick = useAsyncAction(
     async () => {
       if (await addPhoto(gallery.pickPhoto)) {
-        navigation.goBack();
+        goBack();
       }
     },
     {onError: showErrorToast},
   );
+  // Leaving would stop the camera in the middle of a capture.
+  useDeferredRemoval(capture.isRunning);
 
   if (cameraAccess.isUnavailable) {
     return (
@@ -124,7 +129,7 @@ export function CameraScreen({navigation, route}) {
       />
       <View style={styles.endSlot}>
         {photos.length > 0 && (
-          <Button label={t('common.done')} onPress={navigation.goBack} />
+          <Button label={t('common.done')} onPress={goBack} />
         )}
       </View>
     </Row>

@@ -36,6 +36,7 @@ function EntryCard({entry, icon, tone, ...rowProps}) {
 }
 
 export function FailedEntryCard({entry}) {
+  const openEntry = useOpenEntry(entry);
   const {t} = useTranslation();
   const {cause, advice} = describeEntryFailure(entry);
   return (
@@ -47,7 +48,7 @@ export function FailedEntryCard({entry}) {
           isCompact
           isFlexible
           label={t('sync.viewRecord')}
-          onPress={useOpenEntry(entry)}
+          onPress={openEntry}
         />
         <RetryEntryButton
           key={entry.id}
@@ -61,6 +62,7 @@ export function FailedEntryCard({entry}) {
 }
 
 export function SendingEntryCard({entry}) {
+  const openEntry = useOpenEntry(entry);
   const {t} = useTranslation();
   const parts = [entry, ...entry.photos];
   const sentCount = parts.filter(part => part.status === 'sent').length;
@@ -72,7 +74,7 @@ export function SendingEntryCard({entry}) {
       icon={CloudUploadIcon}
       tone="info"
       hasChevron
-      onPress={useOpenEntry(entry)}>
+      onPress={openEntry}>
       <Gauge tone="info" values={[sentCount]} maximum={parts.length} />
       <AppText variant="caption" tone="neutral">
         {isSendingPhotos
@@ -87,12 +89,8 @@ export function SendingEntryCard({entry}) {
 }
 
 export function WaitingEntryCard({entry}) {
+  const openEntry = useOpenEntry(entry);
   return (
-    <EntryCard
-      entry={entry}
-      icon={ClockIcon}
-      hasChevron
-      onPress={useOpenEntry(entry)}
-    />
+    <EntryCard entry={entry} icon={ClockIcon} hasChevron onPress={openEntry} />
   );
 }

@@ -11,21 +11,23 @@ import {TrashIcon} from '../../components/icons';
 import {Column, Row} from '../../components/Layout';
 import {PhotoImage} from '../../components/PhotoImage';
 import {Screen} from '../../components/Screen';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import {discardDraftPhoto} from '../../store/thunks/drafts';
 import {colors} from '../../theme';
 import {ZoomableView} from './ZoomableView';
 
-export function PhotoViewerScreen({navigation, route}) {
+export function PhotoViewerScreen({route}) {
   const {title, photos, initialIndex, draftKey} = route.params;
   const {t} = useTranslation();
   const dispatch = useDispatch();
+  const {goBack} = useScreenExit();
   const [index, setIndex] = useState(initialIndex);
   const [isDeleting, setIsDeleting] = useState(false);
   const photo = photos[index];
 
   async function deletePhoto() {
     await dispatch(discardDraftPhoto(draftKey, photo));
-    navigation.goBack();
+    goBack();
   }
 
   const deleteButton = draftKey && (

@@ -7,7 +7,7 @@ import {ErrorBanner} from '../../components/ErrorBanner';
 import {StackHeader} from '../../components/Headers';
 import {CloudCheckIcon, RefreshIcon, WifiOffIcon} from '../../components/icons';
 import {Screen} from '../../components/Screen';
-import {SectionList} from '../../components/SectionList';
+import {GroupedList} from '../../components/GroupedList';
 import {useLastSyncText} from '../../hooks/useLastSyncText';
 import {useSyncNow} from '../../hooks/useSyncNow';
 import {
@@ -37,6 +37,7 @@ export function UnsyncedRecordsScreen() {
   const sendingEntryId = useSelector(selectSendingEntryId);
   const isOnline = useSelector(selectIsOnline);
   const refreshError = useSelector(selectRefreshError);
+  const lastSyncText = useLastSyncText();
   const sync = useSyncNow();
 
   function getSectionKey(entry) {
@@ -58,9 +59,7 @@ export function UnsyncedRecordsScreen() {
   return (
     <Screen
       isScrollable={false}
-      header={
-        <StackHeader title={t('sync.title')} subtitle={useLastSyncText()} />
-      }
+      header={<StackHeader title={t('sync.title')} subtitle={lastSyncText} />}
       footer={
         <Button
           icon={RefreshIcon}
@@ -69,7 +68,7 @@ export function UnsyncedRecordsScreen() {
           onPress={sync.runAction}
         />
       }>
-      <SectionList
+      <GroupedList
         sections={sections}
         header={
           isOnline ? (

@@ -14,9 +14,9 @@ function groupDigits(number) {
 }
 
 /** The white card that the crew shows at the gate. */
-export function TicketPass({ticket}) {
+export function TicketCodeCard({ticket}) {
   const {t} = useTranslation();
-  const facts = [
+  const details = [
     [t('ticket.declared'), formatLitres(ticket.declaredL)],
     [t('ticket.jobs'), formatNumber(ticket.jobIds.length)],
     [t('common.tanker'), ticket.tanker.plate],
@@ -49,8 +49,8 @@ export function TicketPass({ticket}) {
           strokeDasharray="6 5"
         />
       </Svg>
-      <Row isWrapping style={styles.facts}>
-        {facts.map(([label, value]) => (
+      <Row isWrapping style={styles.details}>
+        {details.map(([label, value]) => (
           <Column key={label} accessible>
             <AppText variant="caption" color={colors.onWhiteMuted} isCentered>
               {label}
@@ -75,5 +75,5 @@ const styles = StyleSheet.create({
   },
   code: {alignSelf: 'center'},
   number: {fontSize: 52, lineHeight: 64, letterSpacing: 2},
-  facts: {justifyContent: 'space-around'},
+  details: {justifyContent: 'space-around'},
 });

@@ -52,7 +52,7 @@ function renderRow({item: {type, section, item, index}}) {
 }
 
 /** @param {{sections: Section[]}} props */
-export function SectionList({sections, ...listProps}) {
+export function GroupedList({sections, ...listProps}) {
   return (
     <List
       data={sections.flatMap(flattenSection)}
