@@ -1,6 +1,6 @@
 import {convertToTenths} from './volume.js';
 
-const MAX_DISCREPANCY_PERCENT = 10;
+export const MAX_DISCREPANCY_PERCENT = 10;
 
 /**
  * Compares a measured volume with the declared one.

@@ -15,7 +15,6 @@ CREATE TABLE "api_keys" (
 	"key_hash" text NOT NULL,
 	"created_at" timestamp (3) with time zone NOT NULL,
 	"revoked_at" timestamp (3) with time zone,
-	CONSTRAINT "api_keys_name_unique" UNIQUE("name"),
 	CONSTRAINT "api_keys_key_hash_unique" UNIQUE("key_hash")
 );
 --> statement-breakpoint
@@ -315,6 +314,7 @@ ALTER TABLE "tickets" ADD CONSTRAINT "tickets_company_id_companies_id_fk" FOREIG
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_plant_id_companies_id_fk" FOREIGN KEY ("plant_id") REFERENCES "public"."companies"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_performed_by_users_id_fk" FOREIGN KEY ("performed_by") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "tickets" ADD CONSTRAINT "tickets_operator_id_users_id_fk" FOREIGN KEY ("operator_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE UNIQUE INDEX "api_keys_active_name_unique" ON "api_keys" USING btree ("name") WHERE "api_keys"."revoked_at" is null;--> statement-breakpoint
 CREATE INDEX "sessions_user_index" ON "sessions" USING btree ("user_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "invoices_issued_ticket_unique" ON "invoices" USING btree ("ticket_id") WHERE "invoices"."status" = 'issued';--> statement-breakpoint
 CREATE INDEX "invoices_plant_issued_at_index" ON "invoices" USING btree ("plant_id","issued_at");--> statement-breakpoint

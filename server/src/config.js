@@ -40,17 +40,13 @@ const serverSettings = backOfficeSettings.extend({
     .default('info'),
 });
 
-export class ConfigError extends Error {
-  name = 'ConfigError';
-}
-
 function parseSettings(schema, environment) {
   const nonEmptyEntries = Object.entries(environment).filter(
     ([, value]) => value !== '',
   );
   const {data, error} = schema.safeParse(Object.fromEntries(nonEmptyEntries));
   if (error) {
-    throw new ConfigError(
+    throw new Error(
       error.issues.map(issue => `${issue.path[0]} ${issue.message}`).join('\n'),
     );
   }

@@ -1,8 +1,10 @@
 import {randomUUID} from 'node:crypto';
+import {rm} from 'node:fs/promises';
 import sharp from 'sharp';
 import {describe, expect, test} from 'vitest';
 import {MAX_PHOTO_BYTES} from '../../src/limits.js';
 import {signPhoto} from '../../src/modules/photos/signedUrls.js';
+import {getPhotoPath} from '../../src/modules/photos/storage.js';
 import {setUpTestApp} from '../support/app.js';
 import {countStatuses, sendInParallel} from '../support/parallel.js';
 import {
@@ -234,6 +236,15 @@ describe('GET /photos/:id/:size', async () => {
       403,
       'invalid_signature',
     );
+  });
+
+  test('answers 404 when the file is missing', async () => {
+    const {
+      body: {id, url},
+    } = await uploadNewPhoto(JPEG);
+    await rm(getPhotoPath(testApp.config.photoDirectory, id, 'full'));
+
+    expect(await anonymousClient.get(url)).toBeApiError(404, 'not_found');
   });
 
   test('answers 400 without a signature', async () => {

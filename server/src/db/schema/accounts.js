@@ -9,6 +9,7 @@ import {
   pgEnum,
   pgTable,
   text,
+  uniqueIndex,
   uuid,
   varchar,
 } from 'drizzle-orm/pg-core';
@@ -69,13 +70,21 @@ export const sessions = pgTable(
   table => [index('sessions_user_index').on(table.userId)],
 );
 
-export const apiKeys = pgTable('api_keys', {
-  id: defineIdColumn(),
-  name: text().notNull().unique(),
-  keyHash: text().notNull().unique('api_keys_key_hash_unique'),
-  createdAt: defineTimestampColumn().notNull(),
-  revokedAt: defineTimestampColumn(),
-});
+export const apiKeys = pgTable(
+  'api_keys',
+  {
+    id: defineIdColumn(),
+    name: text().notNull(),
+    keyHash: text().notNull().unique('api_keys_key_hash_unique'),
+    createdAt: defineTimestampColumn().notNull(),
+    revokedAt: defineTimestampColumn(),
+  },
+  table => [
+    uniqueIndex('api_keys_active_name_unique')
+      .on(table.name)
+      .where(sql`${table.revokedAt} is null`),
+  ],
+);
 
 // rate-limiter-flexible defines these columns and their order.
 export const loginFailures = pgTable('login_failures', {

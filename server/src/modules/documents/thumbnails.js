@@ -1,16 +1,8 @@
-import {readFile} from 'node:fs/promises';
-import {getPhotoPath} from '../photos/storage.js';
+import {readPhotoFile} from '../photos/storage.js';
 
 async function readDataUrl(photoDirectory, photoId) {
-  try {
-    const filePath = getPhotoPath(photoDirectory, photoId, 'thumbnail');
-    return `data:image/jpeg;base64,${await readFile(filePath, 'base64')}`;
-  } catch (error) {
-    if (error.code === 'ENOENT') {
-      return null;
-    }
-    throw error;
-  }
+  const content = await readPhotoFile(photoDirectory, photoId, 'thumbnail');
+  return content && `data:image/jpeg;base64,${content.toString('base64')}`;
 }
 
 /**

@@ -25,29 +25,28 @@ function assertValidInspection(body, inspectedAt, timeZone) {
   }
 }
 
-function buildChecklistRow(row, trapLabel) {
-  const {trapId, accessible, lidOk, fillPct, odour, recordsKept} = row;
-  return {trapId, trapLabel, accessible, lidOk, fillPct, odour, recordsKept};
-}
-
 // The phone's cache can be days old, so a row may name a trap that has since
 // been deactivated, or no trap for an entity that has since got one.
-function addTrapLabels(checklist, traps) {
+function assertChecklistTraps(checklist, traps) {
   if (checklist.length === 1 && checklist[0].trapId === null) {
-    return [buildChecklistRow(checklist[0], null)];
+    return;
   }
-  const labelByTrapId = new Map(traps.map(trap => [trap.id, trap.label]));
-  return checklist.map(row => {
-    const trapLabel = labelByTrapId.get(row.trapId);
-    if (trapLabel === undefined) {
+  const remainingTrapIds = new Set(traps.map(trap => trap.id));
+  for (const {trapId} of checklist) {
+    if (!remainingTrapIds.has(trapId)) {
       throw new ApiError(
         'invalid_trap',
-        `checklist has trapId ${row.trapId}, which is repeated or is not a trap of the entity`,
+        `checklist has trapId ${trapId}, which is repeated or is not a trap of the entity`,
       );
     }
-    labelByTrapId.delete(row.trapId);
-    return buildChecklistRow(row, trapLabel);
-  });
+    remainingTrapIds.delete(trapId);
+  }
+}
+
+function buildChecklistRow(row, traps) {
+  const {trapId, accessible, lidOk, fillPct, odour, recordsKept} = row;
+  const trapLabel = traps.find(trap => trap.id === trapId)?.label ?? null;
+  return {trapId, trapLabel, accessible, lidOk, fillPct, odour, recordsKept};
 }
 
 async function recordInspection(tx, {user, body, timeZone, now}) {
@@ -59,12 +58,13 @@ async function recordInspection(tx, {user, body, timeZone, now}) {
   });
   assertValidInspection(body, inspectedAt, timeZone);
   const traps = await findEntityTraps(tx, entityId);
+  assertChecklistTraps(body.checklist, traps);
 
   await insertInspection(tx, {
     id,
     entityId,
     inspectorId: user.id,
-    checklist: addTrapLabels(body.checklist, traps),
+    checklist: body.checklist.map(row => buildChecklistRow(row, traps)),
     result,
     remarks: trimToNull(body.remarks),
     followUpDate: body.followUpDate,

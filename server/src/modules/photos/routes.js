@@ -1,13 +1,13 @@
-import {readFile} from 'node:fs/promises';
 import {Router} from 'express';
 import {ApiError} from '../../errors.js';
+import {requireRecord} from '../../validation.js';
 import {uploadPhoto} from './service.js';
 import {
   assertValidSignature,
   signPhoto,
   URL_PERIOD_SECONDS,
 } from './signedUrls.js';
-import {getPhotoPath} from './storage.js';
+import {readPhotoFile} from './storage.js';
 
 export function createPhotoRouter({db, config}) {
   const router = Router();
@@ -36,7 +36,8 @@ export function createPhotoRouter({db, config}) {
       urlSigningSecret,
       new Date(),
     );
-    const content = await readFile(getPhotoPath(photoDirectory, photoId, size));
+    const content = await readPhotoFile(photoDirectory, photoId, size);
+    requireRecord(content, 'The file of photo', photoId);
     res
       .set('Cache-Control', `private, max-age=${URL_PERIOD_SECONDS}, immutable`)
       .type('jpeg')

@@ -39,14 +39,13 @@ export async function declarePhotos(
   }
 }
 
-function isReplay(photo, contentHash) {
-  if (photo.contentHash !== null && photo.contentHash !== contentHash) {
+function assertSameContent(photo, contentHash) {
+  if (photo.contentHash !== contentHash) {
     throw new ApiError(
       'id_conflict',
       `Photo ${photo.id} was uploaded with other content`,
     );
   }
-  return photo.contentHash === contentHash;
 }
 
 export async function uploadPhoto(
@@ -57,14 +56,17 @@ export async function uploadPhoto(
   requireRecord(photo, 'Photo', photoId);
   const record = {id: photo.id, kind: photo.kind, isReceived: true};
   const contentHash = hash('sha256', content);
-  if (isReplay(photo, contentHash)) {
+  if (photo.contentHash) {
+    assertSameContent(photo, contentHash);
     return {record, isCreated: false};
   }
 
   // Encoding is slow, so it precedes the transaction and its row lock.
   const contentBySize = await encodePhoto(content);
   return runTransaction(db, async tx => {
-    if (isReplay(await lockAuthorPhoto(tx, user.id, photoId), contentHash)) {
+    const lockedPhoto = await lockAuthorPhoto(tx, user.id, photoId);
+    if (lockedPhoto.contentHash) {
+      assertSameContent(lockedPhoto, contentHash);
       return {record, isCreated: false};
     }
     await writePhotoFiles(photoDirectory, photoId, contentBySize);

@@ -1,4 +1,4 @@
-import {mkdir, open, rename, writeFile} from 'node:fs/promises';
+import {mkdir, open, readFile, rename, writeFile} from 'node:fs/promises';
 import path from 'node:path';
 
 /** @param {'full' | 'thumbnail'} size */
@@ -8,6 +8,18 @@ export function getPhotoPath(photoDirectory, photoId, size) {
     photoId.slice(0, 2),
     `${photoId}.${size}.jpg`,
   );
+}
+
+/** Returns the JPEG, or null when its file is missing. */
+export async function readPhotoFile(photoDirectory, photoId, size) {
+  try {
+    return await readFile(getPhotoPath(photoDirectory, photoId, size));
+  } catch (error) {
+    if (error.code === 'ENOENT') {
+      return null;
+    }
+    throw error;
+  }
 }
 
 // Makes a rename durable. Windows cannot sync a directory.

@@ -36,7 +36,7 @@ export async function pollPushMessages(
   const waitEnded = new Promise(resolve => {
     stopWaiting = resolve;
   });
-  // Subscribing before the first read leaves no gap for a message to fall in.
+  // The subscription precedes the first read, so no notification is missed.
   const unsubscribe = pushListener.subscribe(driverId, stopWaiting);
   const timer = setTimeout(stopWaiting, timeoutMs);
   signal.addEventListener('abort', stopWaiting);

@@ -1,4 +1,8 @@
-import {calculateDiscrepancy, isBlank} from '@trapline/domain';
+import {
+  calculateDiscrepancy,
+  isBlank,
+  MAX_DISCREPANCY_PERCENT,
+} from '@trapline/domain';
 import {ApiError} from '../../errors.js';
 import {assertValidVolume, trimToNull} from '../../validation.js';
 
@@ -28,7 +32,7 @@ export function parseMeasurement({declaredL}, {measuredL, grade, note}) {
   if (isFlagged && isBlank(note)) {
     throw new ApiError(
       'note_required',
-      `note is required because measuredL ${measuredL} differs from declaredL ${declaredL} by more than 10%`,
+      `note is required because measuredL ${measuredL} differs from declaredL ${declaredL} by more than ${MAX_DISCREPANCY_PERCENT}%`,
     );
   }
   return {measuredL, grade, isFlagged, approvalNote: trimToNull(note)};

@@ -36,7 +36,8 @@ function measureDistance(gpsPosition, entity) {
     : null;
 }
 
-async function recordJob(tx, {user, body, now}) {
+/** Validates and stores a job. Call it inside `createRecordOnce`. */
+export async function recordJob(tx, {user, body, now}) {
   const {requestId} = body;
   const request = await lockUncancelledRequest(tx, user, requestId);
   // A separate statement sees the jobs that committed while the lock was awaited.

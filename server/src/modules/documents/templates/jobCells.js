@@ -5,7 +5,6 @@ export function getTrapCell(label, capacityL) {
 }
 
 export function getVolumeCell({volumeL, originalVolumeL}) {
-  // On a rejected ticket, volumeL can predate the correction and equal originalVolumeL.
   const isCorrected = originalVolumeL !== null && originalVolumeL !== volumeL;
   return {
     text: formatLitres(volumeL),

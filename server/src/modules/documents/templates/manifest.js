@@ -120,11 +120,11 @@ export function defineManifest(data, timeZone) {
     'Tanker capacity': formatLitres(ticket.tanker.capacityL),
     Driver: ticket.driver.name,
     'Collected by': [...crewNames].join('\n'),
+    'Submitted by': submitter.name,
   };
   const reviewLabel = ticket.status === 'rejected' ? 'Rejected' : 'Approved';
   const plantFields = {
     Submitted: formatDateTime(ticket.createdAt, timeZone),
-    'Submitted by': submitter.name,
     [reviewLabel]:
       ticket.reviewedAt && formatDateTime(ticket.reviewedAt, timeZone),
     Operator: operator?.name,
