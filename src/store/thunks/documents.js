@@ -4,13 +4,12 @@ import {AppError} from '../../utils/errors';
 export function shareDocument({documentType, recordId, fileName}) {
   return async (dispatch, getState, {client, services}) => {
     const bytes = await fetchDocument(client, documentType, recordId);
-    // A reference from the back office can hold path separators.
-    const safeFileName = `${fileName.replace(/[^\w-]+/g, '-')}.pdf`;
+    const pdfFileName = `${fileName}.pdf`;
     try {
-      await services.sharing.sharePdf({fileName: safeFileName, bytes});
+      await services.sharing.sharePdf({fileName: pdfFileName, bytes});
     } catch (cause) {
       throw new AppError('share_failed', {
-        message: `Cannot share "${safeFileName}": ${cause.message}`,
+        message: `Cannot share "${pdfFileName}": ${cause.message}`,
         cause,
       });
     }
