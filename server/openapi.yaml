@@ -759,7 +759,7 @@ paths:
   /admin/requests/{externalReference}/reassign:
     post:
       operationId: reassignRequest
-      summary: Assign an open request to another driver
+      summary: Assign an open request, or a closed one that has a refused job, to another driver
       security:
         - apiKey: []
       parameters:
@@ -787,6 +787,29 @@ paths:
         - $ref: '#/components/parameters/ExternalReference'
       responses:
         '200': {$ref: '#/components/responses/RequestAssignment'}
+        default: {$ref: '#/components/responses/Error'}
+  /admin/refused-jobs/{id}/accept:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: acceptRefusedJob
+      summary: Store a refused cleaning on a new request of the crew that recorded it
+      security:
+        - apiKey: []
+      responses:
+        '200': {$ref: '#/components/responses/RequestAssignment'}
+        default: {$ref: '#/components/responses/Error'}
+  /admin/refused-jobs/{id}/dismiss:
+    parameters:
+      - $ref: '#/components/parameters/Id'
+    post:
+      operationId: dismissRefusedJob
+      summary: Remove a job from the refused-jobs report without storing it
+      security:
+        - apiKey: []
+      requestBody: {$ref: '#/components/requestBodies/Reason'}
+      responses:
+        '204': {description: The job is dismissed.}
         default: {$ref: '#/components/responses/Error'}
 
 components:
@@ -1539,6 +1562,7 @@ components:
           skippedCount,
           errors,
           warnings,
+          ignoredColumns,
         ]
       properties:
         createdCount: {type: integer}
@@ -1551,8 +1575,12 @@ components:
           items: {$ref: '#/components/schemas/ImportRowMessage'}
         warnings:
           type: array
-          description: The values that were not applied because they would undo later work.
+          description: Notes on valid rows, such as a stored value that was kept, a changed tariff, or a user who needs a password.
           items: {$ref: '#/components/schemas/ImportRowMessage'}
+        ignoredColumns:
+          type: array
+          description: The keys in `rows` that name no column of the import.
+          items: {type: string}
 
     ImportRowMessage:
       type: object
