@@ -7,6 +7,8 @@ import {
 import {addApiKeyCommands} from './commands/apiKeys.js';
 import {addExportCommands} from './commands/exports.js';
 import {addImportCommands} from './commands/imports.js';
+import {assertOptionsForwarded} from './commands/npm.js';
+import {addRefusedJobCommands} from './commands/refusedJobs.js';
 import {addRegistryCommands} from './commands/registry.js';
 import {addRequestCommands} from './commands/requests.js';
 import {addUserCommands} from './commands/users.js';
@@ -41,6 +43,7 @@ addImportCommands(program);
 addExportCommands(program);
 addUserCommands(program);
 addRequestCommands(program);
+addRefusedJobCommands(program);
 addRegistryCommands(program);
 addApiKeyCommands(program);
 
@@ -52,6 +55,7 @@ process.stdout.on('error', error => {
 });
 
 try {
+  assertOptionsForwarded(program);
   await program.parseAsync();
 } catch (error) {
   console.error(`error: ${formatError(error)}`);

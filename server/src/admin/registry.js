@@ -1,14 +1,21 @@
-import {and, eq} from 'drizzle-orm';
+import {eq} from 'drizzle-orm';
 import {entities, traps} from '../db/schema/index.js';
 import {ApiError} from '../errors.js';
 import {insertAuditEvent} from '../modules/audit/queries.js';
+import {CASELESS_CODE, isSameValue, LABEL} from './imports/columnTypes.js';
 import {runBackOfficeTransaction} from './lock.js';
 
 async function getEntity(tx, licenceNo) {
-  const [entity] = await tx
-    .select()
-    .from(entities)
-    .where(eq(entities.licenceNo, licenceNo));
+  const allEntities = await tx
+    .select({
+      id: entities.id,
+      licenceNo: entities.licenceNo,
+      active: entities.active,
+    })
+    .from(entities);
+  const entity = allEntities.find(candidate =>
+    isSameValue(CASELESS_CODE, candidate.licenceNo, licenceNo),
+  );
   if (!entity) {
     throw new ApiError('not_found', `No entity has licenceNo "${licenceNo}"`);
   }
@@ -36,10 +43,13 @@ export function reactivateEntity(db, {licenceNo, now}) {
 export function reactivateTrap(db, {licenceNo, label, now}) {
   return runBackOfficeTransaction(db, async tx => {
     const entity = await getEntity(tx, licenceNo);
-    const [trap] = await tx
+    const entityTraps = await tx
       .select()
       .from(traps)
-      .where(and(eq(traps.entityId, entity.id), eq(traps.label, label)));
+      .where(eq(traps.entityId, entity.id));
+    const trap = entityTraps.find(candidate =>
+      isSameValue(LABEL, candidate.label, label),
+    );
     if (!trap) {
       throw new ApiError(
         'not_found',

@@ -9,6 +9,7 @@ import {
 } from '../db/schema/index.js';
 import {ApiError} from '../errors.js';
 import {insertAuditEvent} from '../modules/audit/queries.js';
+import {updateRequest} from '../modules/requests/queries.js';
 import {runBackOfficeTransaction} from './lock.js';
 import {findUserByUsername} from './users.js';
 
@@ -27,10 +28,6 @@ async function lockRequest(tx, externalReference) {
     );
   }
   return request;
-}
-
-function updateRequest(tx, requestId, values) {
-  return tx.update(requests).set(values).where(eq(requests.id, requestId));
 }
 
 function countJobs(tx, requestId, condition) {

@@ -3,6 +3,7 @@ import {and, eq, isNull} from 'drizzle-orm';
 import {requests, users} from '../db/schema/index.js';
 import {ApiError} from '../errors.js';
 import {insertAuditEvent} from '../modules/audit/queries.js';
+import {createLoginLimiter} from '../modules/auth/loginLimiter.js';
 import {hashPassword} from '../modules/auth/passwords.js';
 import {revokeUserSessions} from '../modules/auth/queries.js';
 import {runBackOfficeTransaction} from './lock.js';
@@ -57,6 +58,7 @@ export async function setUserPassword(db, {username, password, now}) {
     await updateUser(tx, userId, {passwordHash});
     await revokeUserSessions(tx, [userId]);
   });
+  await createLoginLimiter(db).clearFailures(normalizeUsername(username));
 }
 
 /** Returns `{openReferences}`: the open requests that now need another driver. */

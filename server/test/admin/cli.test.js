@@ -7,7 +7,7 @@ import {arrangeLoad, arrangeRequest} from '../support/scenarios.js';
 import {setUpBackOffice, setUpInputFiles} from './support.js';
 
 const backOffice = await setUpBackOffice();
-const {runCli, listRows, signIn, createClient} = backOffice;
+const {runCli, runCommand, listRows, signIn, createClient} = backOffice;
 const writeInputFile = await setUpInputFiles();
 
 test('imports a Windows file with mapped columns and ends with the counts', async () => {
@@ -133,4 +133,45 @@ test('names a missing setting without a stack trace', async () => {
     exitCode: 1,
     stderr: 'error: TIME_ZONE is not set\n',
   });
+});
+
+test.each(['--dry-run', '--date-order=dmy'])(
+  'refuses to import when npm has consumed %s',
+  async option => {
+    const filePath = await writeInputFile('licenceNo,name\n1,Grill\n');
+
+    const {stderr} = await runCommand('npm', [
+      'run',
+      'admin',
+      'import',
+      'entities',
+      filePath,
+      option,
+    ]);
+
+    expect(stderr).toMatch('Put "--" before the command');
+    expect(await listRows(entities)).toEqual([]);
+  },
+);
+
+test('accepts an option that follows "--" in an npm command', async () => {
+  const filePath = await writeInputFile('licenceNo,name\n1,Grill\n');
+
+  const {stdout} = await runCommand('npm', [
+    'run',
+    'admin',
+    '--',
+    'import',
+    'entities',
+    filePath,
+    '--dry-run',
+  ]);
+
+  expect(stdout).toMatch('Dry run: nothing was written.');
+});
+
+test('names the source of a job id when the id is malformed', async () => {
+  const {stderr} = await runCli(['refused-job', 'accept', 'SR-1']);
+
+  expect(stderr).toMatch('Expected an id from "export refused-jobs"');
 });

@@ -1,4 +1,5 @@
 import {truncate} from 'node:fs/promises';
+import {utils, write} from '@e965/xlsx';
 import {describe, expect, test} from 'vitest';
 import writeExcelFile from 'write-excel-file/node';
 import {readImportFile} from '../../src/admin/imports/files/index.js';
@@ -127,6 +128,20 @@ describe('CSV', () => {
     expect(rows[0].cells.name).toBe('Zoë’s €');
   });
 
+  test.each(['utf8', 'utf16le'])(
+    'prefers a %s byte order mark to the given encoding',
+    async fileEncoding => {
+      const content = Buffer.from(
+        '\ufefflicenceNo,name\n1,Café\n',
+        fileEncoding,
+      );
+
+      const {rows} = await readCsv(content, {encoding: 'windows-1252'});
+
+      expect(rows[0].cells.name).toBe('Café');
+    },
+  );
+
   test.each([
     ['is empty', '', {}, 'The file is empty'],
     [
@@ -206,6 +221,20 @@ describe('.xlsx', () => {
     const {rows} = await readWorkbook(sheets, {sheet: 'South'});
 
     expect(rows[0].cells.name).toBe('South');
+  });
+
+  test('reads an error cell as its text, not as an empty cell', async () => {
+    const notAvailableCell = {t: 'e', v: 0x2a};
+    const worksheet = utils.aoa_to_sheet([
+      ['licenceNo', 'name', 'area'],
+      ['0412', 'Grill', notAvailableCell],
+    ]);
+    const content = write(utils.book_new(worksheet), {type: 'buffer'});
+    const filePath = await writeInputFile(content, '.xlsx');
+
+    const {rows} = await readImportFile(filePath, {resource: 'entities'});
+
+    expect(rows[0].cells.area).toBe('#N/A');
   });
 
   test('keeps the types of date and number cells', async () => {

@@ -116,6 +116,16 @@ describe('users', () => {
     await signIn('dan', password).expect(200);
   });
 
+  test('warns of a new user who has a role and no password', async () => {
+    const {warnings} = await runImport('users', [
+      DRIVER,
+      {...ASSISTANT, password: generateToken()},
+      {username: 'clerk', name: 'Cleo'},
+    ]);
+
+    expect(warnings).toMatchObject([{rowNumber: 1, column: 'password'}]);
+  });
+
   test('omits a refused password from the error', async () => {
     const password = generateToken().slice(0, 7);
 

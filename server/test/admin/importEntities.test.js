@@ -216,10 +216,10 @@ test('reports and keeps a deactivated entity that a row marks active', async () 
   expect(await listRows(entities)).toMatchObject([{active: false}]);
 });
 
-test('reactivates an entity on command', async () => {
-  await insertEntity(db, {...GRILL, active: false});
+test('reactivates an entity on command, ignoring case', async () => {
+  await insertEntity(db, {licenceNo: 'ab-3', active: false});
 
-  await reactivateEntity(db, {licenceNo: '0412', now: new Date()});
+  await reactivateEntity(db, {licenceNo: 'AB-3', now: new Date()});
 
   expect(await listRows(entities)).toMatchObject([{active: true}]);
 });

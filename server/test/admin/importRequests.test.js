@@ -180,3 +180,33 @@ test('keeps the collector of a request whose driver has changed company', async 
     {companyId: driver.companyId},
   ]);
 });
+
+test.each(['assigned', 'in_progress'])(
+  'refuses another licenceNo for the reference of an %s request',
+  async status => {
+    const {row} = await arrangeRow();
+    await runImport('requests', [row]);
+    const [request] = await listRows(requests);
+    await updateRow(db, requests, request.id, {status});
+    const {id: entityId} = await insertEntity(db, {licenceNo: 'L-2'});
+    await insertTrap(db, {entityId});
+
+    const [error] = await getImportErrors('requests', [
+      {...row, licenceNo: 'L-2'},
+    ]);
+
+    expect(error.message).toMatch('belongs to licenceNo "L-1"');
+  },
+);
+
+test('reports and keeps a reassignment that an import made', async () => {
+  const {driver, row} = await arrangeRow();
+  const {id, username} = await createNextShiftDriver(backOffice, driver);
+  await runImport('requests', [row]);
+  await runImport('requests', [{...row, driverUsername: username}]);
+
+  const {warnings} = await runImport('requests', [row]);
+
+  expect(warnings).toMatchObject([{column: 'driverUsername'}]);
+  expect(await listRows(requests)).toMatchObject([{driverId: id}]);
+});

@@ -81,3 +81,31 @@ test.each(['€', 'EURO', 'ERU'])('refuses the currency %s', async currency => {
     await getImportErrors('tariffs', [{...TARIFF, currency}]),
   ).toMatchObject([{column: 'currency'}]);
 });
+
+test.each([
+  ['ratePerM3', '15', 'from 150.00 to 15.00'],
+  ['currency', 'usd', 'from EUR to USD'],
+])(
+  'reports a changed %s with its old and new value',
+  async (column, cell, expectedMessage) => {
+    const {warnings} = await runImport('tariffs', [
+      {...TARIFF, [column]: cell},
+    ]);
+
+    expect(warnings).toMatchObject([
+      {column, message: expect.stringContaining(expectedMessage)},
+    ]);
+  },
+);
+
+test('skips a valid row that has the key of an invalid row', async () => {
+  const rows = ['15', '150 EUR'].map(ratePerM3 => ({
+    ...TARIFF,
+    grade: 'A',
+    ratePerM3,
+  }));
+
+  const result = await runImport('tariffs', rows, {skipInvalid: true});
+
+  expect(result).toMatchObject({createdCount: 0, skippedCount: 2});
+});

@@ -116,10 +116,32 @@ test('swaps the tags of two traps in one import', async () => {
   ]);
 });
 
-test('reactivates a trap on command', async () => {
+test('reactivates a trap on command, ignoring case', async () => {
   await runImport('traps', [{...KITCHEN, active: 'no'}]);
 
-  await reactivateTrap(db, {...KITCHEN, now: new Date()});
+  await reactivateTrap(db, {...KITCHEN, label: 'kitchen', now: new Date()});
 
   expect(await listRows(traps)).toMatchObject([{active: true}]);
+});
+
+test.each(['04123456', '04:12:34:56'])(
+  'reports and keeps the tag %s when the cell has lost its leading zero',
+  async nfcTagId => {
+    await runImport('traps', [{...KITCHEN, nfcTagId}]);
+
+    const {warnings} = await runImport('traps', [
+      {...KITCHEN, nfcTagId: 4123456},
+    ]);
+
+    expect(warnings).toMatchObject([{column: 'nfcTagId'}]);
+    expect(await listRows(traps)).toMatchObject([{nfcTagId}]);
+  },
+);
+
+test('restores the leading zero of a tag that was stored without it', async () => {
+  await runImport('traps', [{...KITCHEN, nfcTagId: 4123456}]);
+
+  await runImport('traps', [{...KITCHEN, nfcTagId: '04123456'}]);
+
+  expect(await listRows(traps)).toMatchObject([{nfcTagId: '04123456'}]);
 });

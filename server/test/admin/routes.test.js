@@ -1,5 +1,6 @@
 import {describe, expect, test} from 'vitest';
 import {createApiKey, revokeApiKey} from '../../src/admin/apiKeys.js';
+import {runBackOfficeTransaction} from '../../src/admin/lock.js';
 import {apiKeys, tariffs} from '../../src/db/schema/index.js';
 import {createOperator} from '../support/actors.js';
 import {setUpBackOffice} from './support.js';
@@ -62,6 +63,15 @@ describe('API keys', () => {
     );
   });
 
+  test('reuses the name of a revoked key', async () => {
+    await createKey();
+    await revokeApiKey(db, {name: 'erp', now: new Date()});
+
+    await createKey();
+
+    expect(await listRows(apiKeys)).toHaveLength(2);
+  });
+
   test('refuses a second key with the same name', async () => {
     await createKey();
 
@@ -100,6 +110,37 @@ describe('POST /admin/imports/{resource}', () => {
       skippedCount: 1,
       errors: [{column: 'validFrom'}],
     });
+  });
+
+  test('lists the keys that name no column', async () => {
+    const {body} = await postTariffs({
+      rows: [{...TARIFF, isActive: false}],
+      dateOrder: 'dmy',
+    });
+
+    expect(body.ignoredColumns).toEqual(['isActive']);
+  });
+
+  test('serves the app while 30 imports wait for the back-office lock', async () => {
+    const client = await createAdminClient();
+    const operator = await createOperator(backOffice);
+    const postImport = () =>
+      client.post('/admin/imports/tariffs').send({rows: []}).expect(200);
+
+    const {pendingImports, response} = await runBackOfficeTransaction(
+      db,
+      async () => {
+        const promise = Promise.all(Array.from({length: 30}, postImport));
+        await backOffice.waitForBlockedQueries(3);
+        return {
+          pendingImports: promise,
+          response: await operator.api.get('/tickets'),
+        };
+      },
+    );
+    await pendingImports;
+
+    expect(response.status).toBe(200);
   });
 
   test('writes nothing for dryRun', async () => {

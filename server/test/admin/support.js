@@ -11,6 +11,7 @@ import {importRows} from '../../src/admin/imports/service.js';
 import * as schema from '../../src/db/schema/index.js';
 import {setUpTestApp, TIME_ZONE} from '../support/app.js';
 
+const SERVER_DIRECTORY = fileURLToPath(new URL('../..', import.meta.url));
 const CLI_PATH = fileURLToPath(
   new URL('../../src/admin/cli.js', import.meta.url),
 );
@@ -73,13 +74,13 @@ export async function setUpBackOffice() {
     return createClient().set('X-API-Key', key);
   }
 
-  function runCli(args, {input = '', env} = {}) {
+  function runCommand(command, args, {input = '', env} = {}) {
     const settings = {DATABASE_URL: config.databaseUrl, TIME_ZONE};
     return new Promise(resolve => {
       const child = execFile(
-        process.execPath,
-        [CLI_PATH, ...args],
-        {env: {...process.env, ...settings, ...env}},
+        command,
+        args,
+        {cwd: SERVER_DIRECTORY, env: {...process.env, ...settings, ...env}},
         (error, stdout, stderr) =>
           resolve({exitCode: child.exitCode, stdout, stderr}),
       );
@@ -99,7 +100,9 @@ export async function setUpBackOffice() {
     runImport,
     getImportErrors,
     createAdminClient,
-    runCli,
+    runCommand,
+    runCli: (args, options) =>
+      runCommand(process.execPath, [CLI_PATH, ...args], options),
     listRows: (table, orderColumn = table.id) =>
       db.select().from(table).orderBy(orderColumn),
     signIn: (username, password) =>

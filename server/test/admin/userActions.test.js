@@ -6,6 +6,7 @@ import {
   signOutUser,
 } from '../../src/admin/users.js';
 import {auditEvents, sessions} from '../../src/db/schema/index.js';
+import {MAX_LOGIN_FAILURES} from '../../src/limits.js';
 import {generateToken} from '../../src/modules/auth/tokens.js';
 import {createInspector} from '../support/actors.js';
 import {arrangeRequest} from '../support/scenarios.js';
@@ -83,4 +84,16 @@ test.each([7, 201])('refuses a password of %d characters', async length => {
   await expect(setUserPassword(db, account)).rejects.toThrow(
     '8 to 200 characters',
   );
+});
+
+test('allows a locked-out user to sign in after a password reset', async () => {
+  const account = await arrangeAccount();
+  for (let count = 0; count < MAX_LOGIN_FAILURES; count++) {
+    await signIn(account.username, generateToken());
+  }
+  await signIn(account.username, account.password).expect(429);
+
+  await setUserPassword(db, account);
+
+  expect((await signIn(account.username, account.password)).status).toBe(200);
 });

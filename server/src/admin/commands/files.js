@@ -2,8 +2,7 @@ import {createWriteStream} from 'node:fs';
 import {rename, rm} from 'node:fs/promises';
 import path from 'node:path';
 import {Option} from 'commander';
-
-const IS_NPM_SCRIPT = process.env.npm_lifecycle_event === 'admin';
+import {IS_NPM_SCRIPT} from './npm.js';
 
 /** Resolves a path from the directory where the command was typed. */
 export function resolveUserPath(filePath) {

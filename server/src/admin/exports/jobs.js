@@ -1,5 +1,6 @@
 import {MS_PER_DAY} from '@trapline/domain';
 import {and, eq, isNull, lte, sql} from 'drizzle-orm';
+import {IS_UNDISCHARGED_JOB} from '../../db/conditions.js';
 import {
   companies,
   entities,
@@ -11,7 +12,6 @@ import {
   traps,
   users,
 } from '../../db/schema/index.js';
-import {IS_UNDISCHARGED_JOB} from '../conditions.js';
 
 export const DEFAULT_UNDISCHARGED_DAYS = 2;
 

@@ -31,6 +31,8 @@ import {
  * @property {boolean} [isDate]
  * @property {boolean} [ignoresEmpty] An empty cell keeps the stored value
  * instead of clearing it.
+ * @property {boolean} [keepsLeadingZeros] A cell that is the stored value without
+ * its leading zeros keeps the stored value.
  */
 
 const MAX_ADDRESS_LENGTH = 500;
@@ -38,9 +40,10 @@ const MAX_ADDRESS_LENGTH = 500;
 export const TEXT = {parse: cell => parseText(cell)};
 export const CASELESS_TEXT = {...TEXT, getKey: foldCase};
 export const ADDRESS = {parse: cell => parseText(cell, MAX_ADDRESS_LENGTH)};
-export const CODE = {parse: parseCode};
-export const CASELESS_CODE = {...CODE, getKey: foldCase};
+export const CODE = {parse: parseCode, keepsLeadingZeros: true};
+export const CASELESS_CODE = {parse: parseCode, getKey: foldCase};
 export const IDENTIFIER = {parse: parseIdentifier, getKey: normalizeIdentifier};
+export const TAG_ID = {...IDENTIFIER, keepsLeadingZeros: true};
 export const USERNAME = {parse: cell => normalizeUsername(parseCode(cell))};
 export const PASSWORD = {parse: parsePassword, ignoresEmpty: true};
 export const LABEL = {parse: parseLabel, getKey: foldCase};

@@ -16,7 +16,10 @@ export class CellError extends Error {
   }
 }
 
-/** Returns the result of `callback`, or passes its CellError to `onError`. */
+/**
+ * Returns the result of `callback`. On a CellError, calls the optional `onError`
+ * and returns undefined.
+ */
 export function catchCellError(callback, onError) {
   try {
     return callback();
@@ -24,7 +27,7 @@ export function catchCellError(callback, onError) {
     if (!(error instanceof CellError)) {
       throw error;
     }
-    onError(error);
+    onError?.(error);
     return undefined;
   }
 }

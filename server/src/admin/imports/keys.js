@@ -15,6 +15,16 @@ export function removeLeadingZeros(key) {
   return key.replace(LEADING_ZEROS, '');
 }
 
+export function hasLostLeadingZeros(type, value, storedValue) {
+  const key = getValueKey(type, value);
+  const storedKey = getValueKey(type, storedValue);
+  return (
+    storedKey !== null &&
+    key !== storedKey &&
+    key === removeLeadingZeros(storedKey)
+  );
+}
+
 // A spreadsheet turns the key 0412 into 412, which would duplicate the record.
 // Both keys are accepted when the import lists both.
 export function createLeadingZeroCheck(definition, rows, storedByKey) {

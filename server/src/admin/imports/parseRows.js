@@ -34,7 +34,14 @@ function parseRow(sourceRow, columns, options) {
       values[column.name] = value;
     }
   }
-  return {values, errors};
+  // The cells of a shifted row may hold a password, so their errors are omitted.
+  const {layoutError} = sourceRow;
+  return {
+    values,
+    errors: layoutError
+      ? [createRowMessage(sourceRow, null, layoutError)]
+      : errors,
+  };
 }
 
 /** Returns an error for each of `rows`, which share a key, if any two differ. */
@@ -56,6 +63,17 @@ function findDisagreements(rows, columns) {
     }
   }
   return [];
+}
+
+/** Returns an error for each of `rows`, whose key is also that of an invalid row. */
+function createSharedKeyErrors(rows, invalidRowNumber, {keyColumns}) {
+  return rows.map(row =>
+    createRowMessage(
+      row,
+      keyColumns[0],
+      `Row ${invalidRowNumber} has the same key and is invalid`,
+    ),
+  );
 }
 
 /**
@@ -80,26 +98,30 @@ export function parseRows(definition, sourceRows, options) {
 
   const validRows = [];
   const errorLists = [];
+  const invalidRowNumberByKey = new Map();
   for (const sourceRow of sourceRows) {
-    const {rowNumber, cells, layoutError} = sourceRow;
-    const {values, errors} = layoutError
-      ? {errors: [createRowMessage(sourceRow, null, layoutError)]}
-      : parseRow(sourceRow, columns, cellOptions);
+    const {rowNumber, cells} = sourceRow;
+    const {values, errors} = parseRow(sourceRow, columns, cellOptions);
+    const key = getRecordKey(definition, values);
     if (errors.length > 0) {
       errorLists.push(errors);
+      invalidRowNumberByKey.set(key, rowNumber);
     } else {
       validRows.push({
         rowNumber,
         cells,
         values: definition.normalizeValues?.(values) ?? values,
-        key: getRecordKey(definition, values),
+        key,
       });
     }
   }
 
   const rows = [];
-  for (const repeatedRows of groupBy(validRows, row => row.key).values()) {
-    const errors = findDisagreements(repeatedRows, columns);
+  for (const [key, repeatedRows] of groupBy(validRows, row => row.key)) {
+    const invalidRowNumber = invalidRowNumberByKey.get(key);
+    const errors = invalidRowNumber
+      ? createSharedKeyErrors(repeatedRows, invalidRowNumber, definition)
+      : findDisagreements(repeatedRows, columns);
     if (errors.length > 0) {
       errorLists.push(errors);
     } else {

@@ -2,7 +2,11 @@ import {randomUUID} from 'node:crypto';
 import {indexBy} from './collections.js';
 import {isSameValue} from './columnTypes.js';
 import {catchCellError, createRowMessage} from './errors.js';
-import {createLeadingZeroCheck, getRecordKey} from './keys.js';
+import {
+  createLeadingZeroCheck,
+  getRecordKey,
+  hasLostLeadingZeros,
+} from './keys.js';
 
 /**
  * What one row does to one record. `stored` and `values` have the import's
@@ -16,6 +20,23 @@ import {createLeadingZeroCheck, getRecordKey} from './keys.js';
  * @property {object[]} warnings
  * @property {object} [fields] The table's fields, once the change is validated.
  */
+
+/** Returns why `value` must not replace `storedValue`, or undefined if it may. */
+function findRetentionReason(
+  {columns, recordName},
+  column,
+  value,
+  storedValue,
+) {
+  if (column === 'active' && value && storedValue === false) {
+    return `The ${recordName} stays deactivated; use the "${recordName} reactivate" command`;
+  }
+  const type = columns[column];
+  if (type.keepsLeadingZeros && hasLostLeadingZeros(type, value, storedValue)) {
+    return `The stored "${storedValue}" differs only by leading zeros and is kept; format the column as text`;
+  }
+  return undefined;
+}
 
 function createChange(definition, row, stored, context) {
   const warnings = [];
@@ -32,11 +53,14 @@ function createChange(definition, row, stored, context) {
     : {id: randomUUID(), ...definition.defaultValues};
   const changedColumns = [];
   for (const [column, value] of Object.entries(importedValues)) {
-    if (column === 'active' && value && stored?.active === false) {
-      addWarning(
-        column,
-        `The ${definition.recordName} stays deactivated; use the "${definition.recordName} reactivate" command`,
-      );
+    const retentionReason = findRetentionReason(
+      definition,
+      column,
+      value,
+      stored?.[column],
+    );
+    if (retentionReason) {
+      addWarning(column, retentionReason);
     } else if (
       !isSameValue(definition.columns[column], value, stored?.[column])
     ) {

@@ -42,7 +42,7 @@ function summarizeChanges(changes, writtenChanges, errors) {
 
 /**
  * Creates or updates records by their key in one transaction, and returns the
- * ImportResult of openapi.yaml. Unless `skipInvalid` is set, an invalid row
+ * counts, errors and warnings. Unless `skipInvalid` is set, an invalid row
  * throws `invalid_import` with `details.errors`, and nothing is written.
  *
  * @param {SourceRow[]} sourceRows
@@ -78,11 +78,11 @@ export async function importSourceRows(db, sourceRows, options) {
 
 /**
  * Imports JSON rows, numbered from 1. Their keys are matched like the headers
- * of a file.
+ * of a file. Returns the ImportResult of openapi.yaml.
  *
  * @param {ImportOptions & {rows: object[]}} parameters
  */
-export function importRows(db, {rows, ...options}) {
+export async function importRows(db, {rows, ...options}) {
   const definition = IMPORT_DEFINITIONS[options.resource];
   const keys = new Set(rows.flatMap(row => Object.keys(row)));
   const columnByKey = new Map(
@@ -102,5 +102,8 @@ export function importRows(db, {rows, ...options}) {
         : undefined,
     };
   });
-  return importSourceRows(db, sourceRows, options);
+  return {
+    ...(await importSourceRows(db, sourceRows, options)),
+    ignoredColumns: [...keys].filter(key => !columnByKey.get(key)),
+  };
 }

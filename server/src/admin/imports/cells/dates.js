@@ -1,6 +1,6 @@
 import {normalizeDigits} from '@trapline/domain';
 import {DateTime, FixedOffsetZone, Info} from 'luxon';
-import {CellError} from '../errors.js';
+import {catchCellError, CellError} from '../errors.js';
 import {collapseSpaces, convertCellToText} from './text.js';
 
 const MIN_YEAR = 1970;
@@ -53,18 +53,6 @@ function getImpliedDateOrder({first, second} = {}) {
     return undefined;
   }
   return isFirstDay ? 'dmy' : 'mdy';
-}
-
-/**
- * Returns the date order that `cells` imply, or undefined when they imply
- * neither order or both.
- */
-export function inferDateOrder(cells) {
-  const dateOrders = new Set(
-    cells.map(cell => getImpliedDateOrder(matchDateTime(cell).date)),
-  );
-  dateOrders.delete(undefined);
-  return dateOrders.size === 1 ? [...dateOrders][0] : undefined;
 }
 
 function resolveDayAndMonth(date, dateOrder) {
@@ -141,6 +129,27 @@ function parseDateTime(cell, {timeZone, dateOrder}) {
   return dateTime;
 }
 
+function isValidDate(cell) {
+  return (
+    catchCellError(() => parseDateTime(cell, {timeZone: 'utc'})) !== undefined
+  );
+}
+
+/**
+ * Returns the date order that the valid dates in `cells` imply, or undefined
+ * when they imply neither order or both.
+ */
+export function inferDateOrder(cells) {
+  const dateOrders = new Set();
+  for (const cell of cells) {
+    const dateOrder = getImpliedDateOrder(matchDateTime(cell).date);
+    if (dateOrder && !dateOrders.has(dateOrder) && isValidDate(cell)) {
+      dateOrders.add(dateOrder);
+    }
+  }
+  return dateOrders.size === 1 ? [...dateOrders][0] : undefined;
+}
+
 /** Returns a Date. A time with no offset is in `options.timeZone`. */
 export function parseTimestamp(cell, options) {
   return parseDateTime(cell, options).toJSDate();
@@ -154,7 +163,15 @@ export function parsePastTimestamp(cell, options) {
   return timestamp;
 }
 
-/** Returns the date as written, as YYYY-MM-DD, whatever its time and offset. */
+/** Returns YYYY-MM-DD. Refuses a time that is on another day in `options.timeZone`. */
 export function parseCalendarDate(cell, options) {
-  return parseDateTime(cell, options).toISODate();
+  const dateTime = parseDateTime(cell, options);
+  const writtenDate = dateTime.toISODate();
+  const localDate = dateTime.setZone(options.timeZone).toISODate();
+  if (localDate !== writtenDate) {
+    throw new CellError(
+      `The time is on ${localDate} in ${options.timeZone}; write ${localDate} or ${writtenDate} with no time`,
+    );
+  }
+  return writtenDate;
 }

@@ -63,7 +63,10 @@ export function parseMoney(cell) {
 
 /** Parses decimal degrees. `41,924` is unambiguous, as degrees are below 1000. */
 export function parseDegrees(cell, max) {
-  const degrees = parseDecimal(convertCellToAscii(cell).replace(/°$/, ''));
+  const degrees =
+    typeof cell === 'number'
+      ? cell
+      : parseDecimal(convertCellToAscii(cell).replace(/°$/, ''));
   if (Math.abs(degrees) > max) {
     throw new CellError(
       `Expected WGS 84 decimal degrees from -${max} to ${max}`,

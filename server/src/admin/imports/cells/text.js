@@ -9,6 +9,7 @@ export const LABEL_SEPARATOR = '|';
 const INVISIBLE_CHARACTERS = /[\0\u200b\u200e\u200f\u202a-\u202e\ufeff]/g;
 // Line breaks, tabs and no-break spaces.
 const OTHER_WHITE_SPACE = /[^\S ]+/g;
+const PRINTABLE_ASCII = /^[ -~]*$/;
 const REPEATED_SPACES = / {2,}/g;
 const CONTROL_CHARACTER = /\p{Cc}/u;
 const SPREADSHEET_ERROR = /^#(N\/A|NAME\?|[A-Z/0]+!|#{3,})$/;
@@ -24,7 +25,11 @@ const EXCEL_FALSE_WORDS = ['falso', 'faux', 'falsch'];
 
 /** Returns a cell as one line of NFC text without padding. */
 export function convertCellToText(cell) {
-  return String(cell ?? '')
+  const text = String(cell ?? '');
+  if (PRINTABLE_ASCII.test(text)) {
+    return text.trim();
+  }
+  return text
     .replace(INVISIBLE_CHARACTERS, '')
     .replace(OTHER_WHITE_SPACE, ' ')
     .trim()

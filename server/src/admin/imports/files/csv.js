@@ -1,5 +1,5 @@
 // Node's own TextDecoder reads windows-1252 as Latin-1 in Node 20.20.
-import {TextDecoder} from '@exodus/bytes/encoding.js';
+import {getBOMEncoding, TextDecoder} from '@exodus/bytes/encoding.js';
 import {CsvError, parse} from 'csv-parse/sync';
 import {createFileError} from '../errors.js';
 import {assertRowCount} from '../limits.js';
@@ -93,8 +93,8 @@ function markShiftedRows(entries, header) {
   });
 }
 
-export function readCsv(content, options) {
-  const text = decodeText(content, options.encoding);
+export function readTable(content, options) {
+  const text = decodeText(content, getBOMEncoding(content) ?? options.encoding);
   const header = findDelimitedHeader(text, options);
   assertValidHeader(header, options);
 

@@ -3,9 +3,7 @@ import path from 'node:path';
 import {createFileError} from '../errors.js';
 import {MAX_CSV_SIZE_MB, MAX_XLSX_SIZE_MB} from '../limits.js';
 import {IMPORT_DEFINITIONS} from '../resources/index.js';
-import {readCsv} from './csv.js';
 import {listIgnoredHeaders} from './table.js';
-import {readXlsx} from './xlsx.js';
 
 const BYTES_PER_MB = 1024 * 1024;
 const UNSUPPORTED_EXTENSIONS = ['.xls', '.xlsb', '.xlsm', '.ods', '.numbers'];
@@ -17,9 +15,10 @@ function getFileFormat(filePath) {
       `The ${extension} format is not supported; save the file as .xlsx or CSV`,
     );
   }
+  // Each reader's library is slow to load, so only the one in use is imported.
   return extension === '.xlsx'
-    ? {readTable: readXlsx, maxSizeMb: MAX_XLSX_SIZE_MB}
-    : {readTable: readCsv, maxSizeMb: MAX_CSV_SIZE_MB};
+    ? {loadReader: () => import('./xlsx.js'), maxSizeMb: MAX_XLSX_SIZE_MB}
+    : {loadReader: () => import('./csv.js'), maxSizeMb: MAX_CSV_SIZE_MB};
 }
 
 function assertKnownColumns(definition, columnMap) {
@@ -46,7 +45,7 @@ export async function readImportFile(
 ) {
   const definition = IMPORT_DEFINITIONS[resource];
   assertKnownColumns(definition, columnMap);
-  const {readTable, maxSizeMb} = getFileFormat(filePath);
+  const {loadReader, maxSizeMb} = getFileFormat(filePath);
   const {size} = await stat(filePath);
   if (size > maxSizeMb * BYTES_PER_MB) {
     throw createFileError(
@@ -54,7 +53,8 @@ export async function readImportFile(
     );
   }
 
-  const {header, rows} = await readTable(await readFile(filePath), {
+  const {readTable} = await loadReader();
+  const {header, rows} = readTable(await readFile(filePath), {
     definition,
     columnMap,
     encoding,

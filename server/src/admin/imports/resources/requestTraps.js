@@ -42,8 +42,7 @@ export function resolveTrapLabels({licenceNo, trapLabels}, stored, context) {
   if (trapLabels) {
     return trapLabels;
   }
-  const isSameEntity = context.getEntity(licenceNo).id === stored?.entityId;
-  if (trapLabels === undefined && isSameEntity) {
+  if (trapLabels === undefined && stored) {
     return stored.trapLabels;
   }
   return listEntityTraps(licenceNo, context)
@@ -52,10 +51,7 @@ export function resolveTrapLabels({licenceNo, trapLabels}, stored, context) {
 }
 
 export function hasNewTraps({changedColumns}) {
-  return (
-    changedColumns.includes('licenceNo') ||
-    changedColumns.includes('trapLabels')
-  );
+  return changedColumns.includes('trapLabels');
 }
 
 function findTraps({licenceNo, trapLabels}, context) {

@@ -79,7 +79,7 @@ async function loadContext(tx, rows, {now}) {
 
 function resolveStartedValues({values, stored, addWarning}, context) {
   const appliedValues = restoresRefusedTraps(values, stored.id, context)
-    ? {licenceNo: values.licenceNo, trapLabels: values.trapLabels}
+    ? {trapLabels: values.trapLabels}
     : {};
   const request = {...stored, ...appliedValues};
   for (const [column, type] of Object.entries(COLUMNS)) {
@@ -93,7 +93,20 @@ function resolveStartedValues({values, stored, addWarning}, context) {
   return appliedValues;
 }
 
+function assertSameEntity(values, stored) {
+  if (
+    stored &&
+    !isSameValue(COLUMNS.licenceNo, values.licenceNo, stored.licenceNo)
+  ) {
+    throw new CellError(
+      `Request "${stored.externalReference}" belongs to licenceNo "${stored.licenceNo}"; use a new externalReference for another entity`,
+      'licenceNo',
+    );
+  }
+}
+
 function resolveValues({values: rowValues, stored, addWarning}, context) {
+  assertSameEntity(rowValues, stored);
   if (stored?.status === 'cancelled') {
     addWarning(
       'externalReference',
@@ -115,7 +128,7 @@ function resolveValues({values: rowValues, stored, addWarning}, context) {
   if (stored.reassignedAt && values.driverUsername !== stored.driverUsername) {
     addWarning(
       'driverUsername',
-      `The reassignment to "${stored.driverUsername}" is kept`,
+      `The reassignment to "${stored.driverUsername}" is kept; use the "request reassign" command`,
     );
     return {...values, driverUsername: stored.driverUsername};
   }
@@ -125,13 +138,18 @@ function resolveValues({values: rowValues, stored, addWarning}, context) {
 function resolveAssignment({values, stored, changedColumns}, context) {
   // The request stays with its collector when its driver changes company.
   if (!changedColumns.includes('driverUsername')) {
-    return {driverId: stored.driverId, companyId: stored.companyId};
+    const {driverId, companyId, reassignedAt} = stored;
+    return {driverId, companyId, reassignedAt};
   }
   const driver = context.userByUsername.get(values.driverUsername);
   if (!isAssignableDriver(driver)) {
     throw new CellError('No active driver has this username', 'driverUsername');
   }
-  return {driverId: driver.id, companyId: driver.companyId};
+  return {
+    driverId: driver.id,
+    companyId: driver.companyId,
+    reassignedAt: stored ? context.now : null,
+  };
 }
 
 function buildFields(change, context) {

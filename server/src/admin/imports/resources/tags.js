@@ -1,10 +1,10 @@
-import {getValueKey, IDENTIFIER} from '../columnTypes.js';
+import {getValueKey, TAG_ID} from '../columnTypes.js';
 import {groupBy} from '../collections.js';
 import {CellError} from '../errors.js';
 import {matchAny} from '../queries.js';
 
 function getTagKey({nfcTagId}) {
-  return getValueKey(IDENTIFIER, nfcTagId);
+  return getValueKey(TAG_ID, nfcTagId);
 }
 
 export function indexRecordsByTag(records) {

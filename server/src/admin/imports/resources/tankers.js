@@ -1,5 +1,6 @@
 import {MAX_VOLUME_L, normalizeIdentifier} from '@trapline/domain';
 import {eq, getTableColumns} from 'drizzle-orm';
+import {IS_UNDISCHARGED_JOB} from '../../../db/conditions.js';
 import {
   companies,
   tankers,
@@ -7,12 +8,12 @@ import {
   trapJobs,
   users,
 } from '../../../db/schema/index.js';
-import {IS_UNDISCHARGED_JOB} from '../../conditions.js';
 import {indexBy} from '../collections.js';
 import {
   CASELESS_CODE,
   definePositiveIntegerType,
   IDENTIFIER,
+  TAG_ID,
 } from '../columnTypes.js';
 import {CellError} from '../errors.js';
 import {loadCompanyLookup} from './references.js';
@@ -89,7 +90,7 @@ export const tankerImport = {
     plate: IDENTIFIER,
     companyCode: CASELESS_CODE,
     capacityL: definePositiveIntegerType(MAX_VOLUME_L),
-    nfcTagId: IDENTIFIER,
+    nfcTagId: TAG_ID,
   },
   keyColumns: ['plate'],
   requiredColumns: ['plate', 'companyCode', 'capacityL'],

@@ -42,6 +42,14 @@ function resolveValues({values, stored, addWarning}, context) {
       'Invoices issued for tickets since this date keep their rate; void and reissue them to apply this tariff',
     );
   }
+  for (const column of ['ratePerM3', 'currency']) {
+    if (stored && values[column] !== stored[column]) {
+      addWarning(
+        column,
+        `The stored ${column} changes from ${stored[column]} to ${values[column]}`,
+      );
+    }
+  }
   return values;
 }
 

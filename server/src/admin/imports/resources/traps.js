@@ -6,9 +6,9 @@ import {
   BOOLEAN,
   CASELESS_CODE,
   definePositiveIntegerType,
-  IDENTIFIER,
   LABEL,
   PAST_TIMESTAMP,
+  TAG_ID,
 } from '../columnTypes.js';
 import {getSourceField} from '../queries.js';
 import {loadEntityLookup} from './references.js';
@@ -66,7 +66,7 @@ export const trapImport = {
     label: LABEL,
     capacityL: definePositiveIntegerType(MAX_VOLUME_L),
     cleaningIntervalDays: definePositiveIntegerType(MAX_INTERVAL_DAYS),
-    nfcTagId: IDENTIFIER,
+    nfcTagId: TAG_ID,
     lastCleanedAt: PAST_TIMESTAMP,
     active: BOOLEAN,
   },

@@ -1,10 +1,10 @@
-import {CREW_ROLES, normalizeIdentifier, USER_ROLES} from '@trapline/domain';
+import {USER_ROLES} from '@trapline/domain';
 import {eq, isNull} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
 import {companies, requests, tankers, users} from '../../../db/schema/index.js';
 import {hashPassword} from '../../../modules/auth/passwords.js';
 import {revokeUserSessions} from '../../../modules/auth/queries.js';
-import {groupBy, indexBy} from '../collections.js';
+import {indexBy} from '../collections.js';
 import {
   BOOLEAN,
   CASELESS_CODE,
@@ -15,8 +15,8 @@ import {
   TEXT,
   USERNAME,
 } from '../columnTypes.js';
-import {CellError} from '../errors.js';
 import {loadCompanyLookup} from './references.js';
+import {buildLinkFields, indexUsers} from './userLinks.js';
 
 const COLUMNS = {
   username: USERNAME,
@@ -27,11 +27,6 @@ const COLUMNS = {
   tankerPlate: IDENTIFIER,
   active: BOOLEAN,
   password: PASSWORD,
-};
-const COMPANY_TYPE_BY_ROLE = {
-  driver: 'collector',
-  assistant: 'collector',
-  operator: 'plant',
 };
 
 const linkedDrivers = alias(users, 'linked_drivers');
@@ -86,6 +81,12 @@ function findAccessChange(values, stored) {
 
 function resolveValues({values, stored, addWarning}, {assignedDriverIds}) {
   if (!stored) {
+    if (values.role && !values.password) {
+      addWarning(
+        'password',
+        'The user has no password and cannot sign in; use the "user set-password" command',
+      );
+    }
     return values;
   }
   const {password, ...otherValues} = values;
@@ -102,99 +103,13 @@ function resolveValues({values, stored, addWarning}, {assignedDriverIds}) {
   return otherValues;
 }
 
-function indexRecords(records) {
-  return {
-    userByUsername: indexBy(records, user => user.username),
-    assistantsByDriver: groupBy(records, user => user.linkedDriverUsername),
-  };
-}
-
-function resolveCompanyId({role, companyCode}, {getCompany}) {
-  const company = companyCode ? getCompany(companyCode) : undefined;
-  const expectedType = COMPANY_TYPE_BY_ROLE[role];
-  if (expectedType && company?.type !== expectedType) {
-    throw new CellError(
-      `Role "${role}" requires a company of type "${expectedType}"`,
-      'companyCode',
-    );
-  }
-  return company?.id;
-}
-
-// A user with no role keeps these links, so clearing `role` alone suspends access.
-function assertRoleAllows(role, column, allowedRoles) {
-  if (role && !allowedRoles.includes(role)) {
-    throw new CellError(`Role "${role}" requires an empty ${column}`, column);
-  }
-}
-
-function resolveTankerId({role, tankerPlate}, companyId, {tankerByPlateKey}) {
-  if (!tankerPlate) {
-    return null;
-  }
-  assertRoleAllows(role, 'tankerPlate', CREW_ROLES);
-  const tanker = tankerByPlateKey.get(normalizeIdentifier(tankerPlate));
-  if (!tanker) {
-    throw new CellError('No tanker has this plate', 'tankerPlate');
-  }
-  if (tanker.companyId !== companyId) {
-    throw new CellError(
-      `Tanker "${tanker.plate}" does not belong to the user's company`,
-      'tankerPlate',
-    );
-  }
-  return tanker.id;
-}
-
-function isValidLink(assistant, driver) {
-  return (
-    driver?.role === 'driver' &&
-    isSameValue(COLUMNS.companyCode, assistant.companyCode, driver.companyCode)
-  );
-}
-
-function resolveLinkedDriverId(user, {userByUsername}) {
-  if (!user.linkedDriverUsername) {
-    return null;
-  }
-  assertRoleAllows(user.role, 'linkedDriverUsername', ['assistant']);
-  const driver = userByUsername.get(user.linkedDriverUsername);
-  if (!isValidLink(user, driver)) {
-    throw new CellError(
-      `The user's company has no driver with username "${user.linkedDriverUsername}"`,
-      'linkedDriverUsername',
-    );
-  }
-  return driver.id;
-}
-
-function assertAssistantLinks(user, {assistantsByDriver}) {
-  const assistant = assistantsByDriver
-    .get(user.username)
-    ?.find(candidate => !isValidLink(candidate, user));
-  if (assistant) {
-    throw new CellError(
-      `Assistant "${assistant.username}" is linked to this driver; move or unlink the assistant in the same import`,
-      user.role === 'driver' ? 'companyCode' : 'role',
-    );
-  }
-}
-
-function buildFields({values, stored, changedColumns}, context) {
-  const companyId = resolveCompanyId(values, context);
-  const hasMoved = ['role', 'companyCode'].some(column =>
-    changedColumns.includes(column),
-  );
-  if (stored?.role === 'driver' && hasMoved) {
-    assertAssistantLinks(values, context);
-  }
+function buildFields(change, context) {
+  const {values, stored} = change;
   return {
     username: values.username,
     name: values.name,
     role: values.role,
-    companyId,
-    tankerId: resolveTankerId(values, companyId, context),
-    linkedDriverId: resolveLinkedDriverId(values, context),
+    ...buildLinkFields(change, context),
     active: values.active,
     createdAt: stored?.createdAt ?? context.now,
   };
@@ -235,7 +150,7 @@ export const userImport = {
   defaultValues: {active: true},
   loadContext,
   resolveValues,
-  indexRecords,
+  indexRecords: indexUsers,
   buildFields,
   prepareChanges,
   afterWrite: revokeDeactivatedSessions,
