@@ -14,9 +14,16 @@ export function definePreparedQuery(name, buildQuery) {
   };
 }
 
-/** The counterpart of `inArray` for an array passed as one placeholder. */
-export function inPlaceholderArray(column, placeholderName) {
-  return sql`${column} = any(${sql.placeholder(placeholderName)})`;
+/** Returns `getVariant(key, buildQuery)`, which defines one prepared query per `key`. */
+function defineVariants(name) {
+  const queryByKey = new Map();
+  return (key, buildQuery) => {
+    if (!queryByKey.has(key)) {
+      const variantName = `${name}_${queryByKey.size}`;
+      queryByKey.set(key, definePreparedQuery(variantName, buildQuery));
+    }
+    return queryByKey.get(key);
+  };
 }
 
 /**
@@ -28,23 +35,39 @@ export function inPlaceholderArray(column, placeholderName) {
  * `buildQuery(db, condition)` receives the conjunction.
  */
 export function defineFilteredQuery(name, conditionByFilter, buildQuery) {
-  const queryByFilters = new Map();
+  const getVariant = defineVariants(name);
   return (db, values) => {
     const filters = Object.keys(conditionByFilter).filter(
       filter => values[filter] !== undefined,
     );
-    const key = filters.join();
-    if (!queryByFilters.has(key)) {
-      const condition = and(
-        ...filters.map(filter => conditionByFilter[filter]),
-      );
-      queryByFilters.set(
-        key,
-        definePreparedQuery(`${name}_${queryByFilters.size}`, database =>
-          buildQuery(database, condition),
-        ),
-      );
-    }
-    return queryByFilters.get(key)(db, values);
+    const conditions = filters.map(filter => conditionByFilter[filter]);
+    const executeQuery = getVariant(filters.join(), database =>
+      buildQuery(database, and(...conditions)),
+    );
+    return executeQuery(db, values);
+  };
+}
+
+/**
+ * Returns `execute(db, columnValues, conditionValues)` for an insert or update.
+ * It prepares one statement for each combination of defined columns.
+ * `buildQuery(db, columns)` passes `columns` to `values` or `set`.
+ */
+export function defineWriteQuery(name, buildQuery) {
+  const getVariant = defineVariants(name);
+  return (db, columnValues, conditionValues) => {
+    // Drizzle passes a placeholder's value to the column's encoder even when it is null.
+    const columns = Object.fromEntries(
+      Object.entries(columnValues)
+        .filter(([, value]) => value !== undefined)
+        .map(([key, value]) => [
+          key,
+          value === null ? null : sql.placeholder(key),
+        ]),
+    );
+    const executeQuery = getVariant(JSON.stringify(columns), database =>
+      buildQuery(database, columns),
+    );
+    return executeQuery(db, {...columnValues, ...conditionValues});
   };
 }

@@ -30,17 +30,20 @@ async function assertReplay(tx, {recordId, authorId, bodyHash}) {
  * the same body skips it, and so skips every rule that it enforces.
  *
  * @returns {Promise<{record: object, isCreated: boolean}>} `record` is the result
- * of `findRecord(tx, body.id)`.
+ * of `findRecord(db, body.id)`, which runs after the commit has released all locks.
  */
-export function createRecordOnce(db, {user, body, insertRecord, findRecord}) {
+export async function createRecordOnce(
+  db,
+  {user, body, insertRecord, findRecord},
+) {
   const key = {recordId: body.id, authorId: user.id, bodyHash: hashBody(body)};
-  return runTransaction(db, async tx => {
-    const isCreated = await insertIdempotencyKey(tx, key);
-    if (isCreated) {
+  const isCreated = await runTransaction(db, async tx => {
+    if (await insertIdempotencyKey(tx, key)) {
       await insertRecord(tx);
-    } else {
-      await assertReplay(tx, key);
+      return true;
     }
-    return {record: await findRecord(tx, body.id), isCreated};
+    await assertReplay(tx, key);
+    return false;
   });
+  return {record: await findRecord(db, body.id), isCreated};
 }

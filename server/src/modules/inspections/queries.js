@@ -1,5 +1,5 @@
 import {desc, eq, sql} from 'drizzle-orm';
-import {defineFilteredQuery} from '../../db/preparedQuery.js';
+import {defineFilteredQuery, defineWriteQuery} from '../../db/preparedQuery.js';
 import {entities, inspections, photos, users} from '../../db/schema/index.js';
 import {isBeforeCursor} from '../../pagination.js';
 import {aggregatePhotos} from '../photos/queries.js';
@@ -45,6 +45,7 @@ export async function findInspection(db, id) {
   return inspection;
 }
 
-export async function insertInspection(tx, inspection) {
-  await tx.insert(inspections).values(inspection);
-}
+export const insertInspection = defineWriteQuery(
+  'insert_inspection',
+  (db, columns) => db.insert(inspections).values(columns),
+);

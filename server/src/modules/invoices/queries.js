@@ -1,5 +1,5 @@
-import {and, count, desc, eq, gte, lt, max, sql, sum} from 'drizzle-orm';
-import {defineFilteredQuery} from '../../db/preparedQuery.js';
+import {and, count, desc, eq, gte, lt, sql, sum} from 'drizzle-orm';
+import {defineFilteredQuery, defineWriteQuery} from '../../db/preparedQuery.js';
 import {
   companies,
   invoices,
@@ -95,17 +95,17 @@ export function sumIssuedInvoices(db, user, {start, end}) {
   return queryInvoiceTotals(db, {start, end, ...getInvoiceScope(user)});
 }
 
-export async function findLastSequenceNumber(tx, plantId) {
-  const [{sequenceNumber}] = await tx
-    .select({sequenceNumber: max(invoices.sequenceNumber)})
-    .from(invoices)
-    .where(eq(invoices.plantId, plantId));
-  return sequenceNumber ?? 0;
-}
+const NEXT_SEQUENCE_NUMBER = sql`(
+  select coalesce(max(${invoices.sequenceNumber}), 0) + 1
+  from ${invoices} where ${INVOICE_FILTERS.plantId}
+)`;
 
-export async function insertInvoice(tx, invoice) {
-  await tx.insert(invoices).values(invoice);
-}
+/** Gives the invoice its plant's next number. The caller holds the plant's row lock. */
+export const insertInvoice = defineWriteQuery('insert_invoice', (db, columns) =>
+  db
+    .insert(invoices)
+    .values({...columns, sequenceNumber: NEXT_SEQUENCE_NUMBER}),
+);
 
 /** Returns false when the invoice is already void. */
 export async function markInvoiceVoid(tx, invoiceId, {voidReason, voidedAt}) {

@@ -19,7 +19,6 @@ import {calculateAmount} from './amount.js';
 import {
   findInvoice,
   findInvoices,
-  findLastSequenceNumber,
   insertInvoice,
   markInvoiceVoid,
   sumIssuedInvoices,
@@ -83,7 +82,6 @@ async function billTicket(tx, {user, body, timeZone, now}) {
   await lockPlant(tx, ticket.plantId);
   await insertInvoice(tx, {
     id: body.id,
-    sequenceNumber: (await findLastSequenceNumber(tx, ticket.plantId)) + 1,
     ticketId: ticket.id,
     companyId: ticket.companyId,
     plantId: ticket.plantId,

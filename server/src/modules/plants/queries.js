@@ -1,5 +1,8 @@
-import {and, eq} from 'drizzle-orm';
+import {and, eq, sql} from 'drizzle-orm';
+import {definePreparedQuery} from '../../db/preparedQuery.js';
 import {companies} from '../../db/schema/index.js';
+
+const HAS_PLANT_ID = eq(companies.id, sql.placeholder('plantId'));
 
 function selectPlants(db, condition) {
   return db
@@ -8,15 +11,23 @@ function selectPlants(db, condition) {
     .where(and(eq(companies.type, 'plant'), condition));
 }
 
-export function findPlants(db) {
-  return selectPlants(db).orderBy(companies.name);
-}
+export const findPlants = definePreparedQuery('plants', db =>
+  selectPlants(db).orderBy(companies.name),
+);
+
+const queryPlant = definePreparedQuery('plant', db =>
+  selectPlants(db, HAS_PLANT_ID),
+);
 
 export async function findPlant(db, plantId) {
-  const [plant] = await selectPlants(db, eq(companies.id, plantId));
+  const [plant] = await queryPlant(db, {plantId});
   return plant;
 }
 
+const queryPlantForUpdate = definePreparedQuery('plant_for_update', db =>
+  selectPlants(db, HAS_PLANT_ID).for('no key update'),
+);
+
 export async function lockPlant(tx, plantId) {
-  await selectPlants(tx, eq(companies.id, plantId)).for('no key update');
+  await queryPlantForUpdate(tx, {plantId});
 }

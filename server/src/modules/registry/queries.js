@@ -1,4 +1,8 @@
-import {and, desc, eq, gt, gte, sql} from 'drizzle-orm';
+import {count, desc, eq, getTableName, gt, gte, sql} from 'drizzle-orm';
+import {
+  defineFilteredQuery,
+  definePreparedQuery,
+} from '../../db/preparedQuery.js';
 import {entities, inspections, traps} from '../../db/schema/index.js';
 
 export const ENTITY_SUMMARY_COLUMNS = {
@@ -24,34 +28,49 @@ export const TRAP_COLUMNS = {
   active: traps.active,
 };
 
+const queryOldestTransactionStart = definePreparedQuery(
+  'oldest_transaction_start',
+  db =>
+    db
+      .select({epochMs: sql`floor(extract(epoch from min(xact_start)) * 1000)`})
+      .from(sql`pg_stat_activity`)
+      .where(
+        sql`datname = current_database() and backend_type = 'client backend'`,
+      ),
+);
+
 /**
  * Returns the start time of the oldest open transaction, this statement's
  * included. A row's updatedAt is the start time of its transaction, so every
  * change that is not yet visible has an updatedAt at or after the result.
  */
 export async function findOldestTransactionStart(db) {
-  const {rows} = await db.execute(sql`
-    select floor(extract(epoch from min(xact_start)) * 1000) as epoch_ms
-    from pg_stat_activity
-    where datname = current_database() and backend_type = 'client backend'
-  `);
-  return new Date(Number(rows[0].epoch_ms));
+  const [{epochMs}] = await queryOldestTransactionStart(db);
+  return new Date(Number(epochMs));
 }
 
-function matchSync(table, {updatedSince, cursor}) {
-  return and(
-    updatedSince
-      ? gte(table.updatedAt, new Date(updatedSince))
-      : eq(table.active, true),
-    cursor && gt(table.id, cursor),
-  );
+/** Both queries take `{isActive, updatedSince}`; `findRows` also takes `{cursor, limit}`. */
+function defineSyncQueries(table, selectRows) {
+  const name = getTableName(table);
+  const filters = {
+    isActive: eq(table.active, sql.placeholder('isActive')),
+    updatedSince: gte(table.updatedAt, sql.placeholder('updatedSince')),
+    cursor: gt(table.id, sql.placeholder('cursor')),
+  };
+  return {
+    findRows: defineFilteredQuery(`sync_${name}`, filters, (db, condition) =>
+      selectRows(db)
+        .where(condition)
+        .orderBy(table.id)
+        .limit(sql.placeholder('limit')),
+    ),
+    countRows: defineFilteredQuery(`count_${name}`, filters, (db, condition) =>
+      db.select({totalCount: count()}).from(table).where(condition),
+    ),
+  };
 }
 
-export function countSyncEntities(db, updatedSince) {
-  return db.$count(entities, matchSync(entities, {updatedSince}));
-}
-
-export function findSyncEntities(db, {updatedSince, cursor, limit}) {
+function selectSyncEntities(db) {
   const latest = db
     .select({
       id: inspections.id,
@@ -77,45 +96,54 @@ export function findSyncEntities(db, {updatedSince, cursor, limit}) {
       },
     })
     .from(entities)
-    .leftJoinLateral(latest, sql`true`)
-    .where(matchSync(entities, {updatedSince, cursor}))
-    .orderBy(entities.id)
-    .limit(limit);
+    .leftJoinLateral(latest, sql`true`);
 }
 
-export function countSyncTraps(db, updatedSince) {
-  return db.$count(traps, matchSync(traps, {updatedSince}));
-}
+export const ENTITY_SYNC_QUERIES = defineSyncQueries(
+  entities,
+  selectSyncEntities,
+);
 
-export function findSyncTraps(db, {updatedSince, cursor, limit}) {
-  return db
-    .select(TRAP_COLUMNS)
-    .from(traps)
-    .where(matchSync(traps, {updatedSince, cursor}))
-    .orderBy(traps.id)
-    .limit(limit);
-}
+export const TRAP_SYNC_QUERIES = defineSyncQueries(traps, db =>
+  db.select(TRAP_COLUMNS).from(traps),
+);
 
-export function findEntityTraps(db, entityId) {
-  return db
+const queryEntityTraps = definePreparedQuery('entity_traps', db =>
+  db
     .select({id: traps.id, label: traps.label})
     .from(traps)
-    .where(eq(traps.entityId, entityId));
+    .where(eq(traps.entityId, sql.placeholder('entityId'))),
+);
+
+export function findEntityTraps(db, entityId) {
+  return queryEntityTraps(db, {entityId});
 }
+
+const executeEntityTouch = definePreparedQuery('touch_entity', db =>
+  db
+    .update(entities)
+    .set({updatedAt: sql`now()`})
+    .where(eq(entities.id, sql.placeholder('entityId')))
+    .returning({id: entities.id}),
+);
 
 /** Puts an entity into the next incremental sync. Returns undefined if it is absent. */
 export async function touchEntity(tx, entityId) {
-  const [entity] = await tx
-    .update(entities)
-    .set({updatedAt: sql`now()`})
-    .where(eq(entities.id, entityId))
-    .returning({id: entities.id});
+  const [entity] = await executeEntityTouch(tx, {entityId});
   return entity;
 }
 
+const executeCleaningUpdate = definePreparedQuery(
+  'advance_last_cleaned_at',
+  db =>
+    db
+      .update(traps)
+      .set({
+        lastCleanedAt: sql`greatest(${traps.lastCleanedAt}, ${sql.placeholder('cleanedAt')})`,
+      })
+      .where(eq(traps.id, sql.placeholder('trapId'))),
+);
+
 export async function advanceLastCleanedAt(tx, trapId, cleanedAt) {
-  await tx
-    .update(traps)
-    .set({lastCleanedAt: sql`greatest(${traps.lastCleanedAt}, ${cleanedAt})`})
-    .where(eq(traps.id, trapId));
+  await executeCleaningUpdate(tx, {trapId, cleanedAt});
 }

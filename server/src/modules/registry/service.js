@@ -2,11 +2,9 @@ import {getTrapDueTime, getTrapStatus} from '@trapline/domain';
 import {isUuid} from '../../formats.js';
 import {buildPage, createCursorError} from '../../pagination.js';
 import {
-  countSyncEntities,
-  countSyncTraps,
+  ENTITY_SYNC_QUERIES,
   findOldestTransactionStart,
-  findSyncEntities,
-  findSyncTraps,
+  TRAP_SYNC_QUERIES,
 } from './queries.js';
 
 export function addTrapStatus(trap, now) {
@@ -22,11 +20,14 @@ async function readSyncPage(db, query, {findRows, countRows}) {
   if (cursor !== undefined && !isUuid(cursor)) {
     throw createCursorError(cursor);
   }
+  const filters = updatedSince
+    ? {updatedSince: new Date(updatedSince)}
+    : {isActive: true};
   // Reading this after the rows would miss a transaction that commits in between.
   const nextUpdatedSince = await findOldestTransactionStart(db);
-  const [rows, totalCount] = await Promise.all([
-    findRows(db, {updatedSince, cursor, limit: limit + 1}),
-    countRows(db, updatedSince),
+  const [rows, [{totalCount}]] = await Promise.all([
+    findRows(db, {...filters, cursor, limit: limit + 1}),
+    countRows(db, filters),
   ]);
   return {
     ...buildPage(rows, limit, row => row.id),
@@ -36,16 +37,10 @@ async function readSyncPage(db, query, {findRows, countRows}) {
 }
 
 export function listEntities(db, {query}) {
-  return readSyncPage(db, query, {
-    findRows: findSyncEntities,
-    countRows: countSyncEntities,
-  });
+  return readSyncPage(db, query, ENTITY_SYNC_QUERIES);
 }
 
 export async function listTraps(db, {query, now}) {
-  const page = await readSyncPage(db, query, {
-    findRows: findSyncTraps,
-    countRows: countSyncTraps,
-  });
+  const page = await readSyncPage(db, query, TRAP_SYNC_QUERIES);
   return {...page, items: page.items.map(trap => addTrapStatus(trap, now))};
 }

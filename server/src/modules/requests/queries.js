@@ -3,17 +3,22 @@ import {
   desc,
   eq,
   exists,
-  gte,
   inArray,
   isNull,
   notExists,
-  or,
   sql,
 } from 'drizzle-orm';
+import {
+  inPlaceholderArray,
+  inPlaceholderIds,
+  IS_UNDISCHARGED_JOB,
+  isActiveSince,
+} from '../../db/conditions.js';
 import {aggregateJsonRows, createJsonRowsDecoder} from '../../db/jsonRows.js';
 import {
   defineFilteredQuery,
-  inPlaceholderArray,
+  definePreparedQuery,
+  defineWriteQuery,
 } from '../../db/preparedQuery.js';
 import {
   entities,
@@ -40,10 +45,7 @@ const REQUEST_FILTERS = {
   companyId: eq(requests.companyId, sql.placeholder('companyId')),
   entityId: eq(requests.entityId, sql.placeholder('entityId')),
   statuses: inPlaceholderArray(requests.status, 'statuses'),
-  activeSince: or(
-    isNull(requests.closedAt),
-    gte(requests.closedAt, sql.placeholder('activeSince')),
-  ),
+  activeSince: isActiveSince(requests.closedAt),
   cursorId: isBeforeCursor(requests.scheduledAt, requests.id),
 };
 
@@ -98,27 +100,38 @@ export async function lockRequest(tx, user, id) {
   return request;
 }
 
-export async function updateRequest(tx, requestId, values) {
-  await tx.update(requests).set(values).where(eq(requests.id, requestId));
+const executeRequestUpdate = defineWriteQuery('update_request', (db, columns) =>
+  db.update(requests).set(columns).where(REQUEST_FILTERS.id),
+);
+
+export async function updateRequest(tx, id, values) {
+  await executeRequestUpdate(tx, values, {id});
 }
+
+const queryTicketRequestsForUpdate = definePreparedQuery(
+  'ticket_requests_for_update',
+  db => {
+    const requestIds = db
+      .select({id: trapJobs.requestId})
+      .from(trapJobs)
+      .where(eq(trapJobs.ticketId, sql.placeholder('ticketId')));
+    return db
+      .select({id: requests.id})
+      .from(requests)
+      .where(inArray(requests.id, requestIds))
+      .orderBy(requests.id)
+      .for('no key update');
+  },
+);
 
 /** Locks the requests of a ticket's jobs in id order, and returns their ids. */
 export async function lockTicketRequests(tx, ticketId) {
-  const requestIds = tx
-    .select({id: trapJobs.requestId})
-    .from(trapJobs)
-    .where(eq(trapJobs.ticketId, ticketId));
-  const rows = await tx
-    .select({id: requests.id})
-    .from(requests)
-    .where(inArray(requests.id, requestIds))
-    .orderBy(requests.id)
-    .for('no key update');
+  const rows = await queryTicketRequestsForUpdate(tx, {ticketId});
   return rows.map(row => row.id);
 }
 
-function selectCleanedJobs(tx, condition) {
-  return tx
+function selectCleanedJobs(db, condition) {
+  return db
     .select({id: trapJobs.id})
     .from(trapJobs)
     .leftJoin(tickets, eq(tickets.id, trapJobs.ticketId))
@@ -132,22 +145,26 @@ function selectCleanedJobs(tx, condition) {
     );
 }
 
+const executeDischarge = definePreparedQuery('discharge_requests', db =>
+  db
+    .update(requests)
+    .set({status: 'discharged'})
+    .where(
+      and(
+        inPlaceholderIds(requests.id, 'requestIds'),
+        eq(requests.status, 'collected'),
+        exists(selectCleanedJobs(db)),
+        notExists(selectCleanedJobs(db, IS_UNDISCHARGED_JOB)),
+      ),
+    )
+    .returning({id: requests.id}),
+);
+
 /**
  * Updates those of `requestIds` that are collected and have cleaned jobs, all of
  * them discharged. Returns their ids.
  */
 export async function markRequestsDischarged(tx, requestIds) {
-  const rows = await tx
-    .update(requests)
-    .set({status: 'discharged'})
-    .where(
-      and(
-        inArray(requests.id, requestIds),
-        eq(requests.status, 'collected'),
-        exists(selectCleanedJobs(tx)),
-        notExists(selectCleanedJobs(tx, isNull(tickets.dischargedAt))),
-      ),
-    )
-    .returning({id: requests.id});
+  const rows = await executeDischarge(tx, {requestIds});
   return rows.map(row => row.id);
 }

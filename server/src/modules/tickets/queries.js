@@ -1,9 +1,10 @@
-import {and, eq, gte, isNull, or, sql} from 'drizzle-orm';
+import {and, eq, or, sql} from 'drizzle-orm';
 import {alias} from 'drizzle-orm/pg-core';
+import {inPlaceholderArray, isActiveSince} from '../../db/conditions.js';
 import {
   defineFilteredQuery,
   definePreparedQuery,
-  inPlaceholderArray,
+  defineWriteQuery,
 } from '../../db/preparedQuery.js';
 import {
   companies,
@@ -11,6 +12,7 @@ import {
   tankers,
   ticketJobs,
   tickets,
+  trapJobs,
   users,
 } from '../../db/schema/index.js';
 import {isAfterCursor} from '../../pagination.js';
@@ -67,10 +69,7 @@ const TICKET_FILTERS = {
   nfcTagKey: eq(tankers.nfcTagKey, sql.placeholder('nfcTagKey')),
   statuses: inPlaceholderArray(tickets.status, 'statuses'),
   isBilled: eq(tickets.isBilled, sql.placeholder('isBilled')),
-  activeSince: or(
-    isNull(tickets.closedAt),
-    gte(tickets.closedAt, sql.placeholder('activeSince')),
-  ),
+  activeSince: isActiveSince(tickets.closedAt),
   cursorId: isAfterCursor(tickets.createdAt, tickets.id),
 };
 
@@ -126,38 +125,46 @@ export async function lockTicket(tx, user, id) {
   return ticket;
 }
 
-const queryDeclaredVolumes = definePreparedQuery('declared_volumes', db =>
-  db
-    .select({jobId: ticketJobs.jobId, volumeL: ticketJobs.volumeL})
-    .from(ticketJobs)
-    .where(eq(ticketJobs.ticketId, sql.placeholder('ticketId'))),
+const executeTicketInsert = defineWriteQuery('insert_ticket', (db, columns) =>
+  db.insert(tickets).values(columns).returning(),
 );
 
-/** Returns a Map from job id to the volume that the ticket declared for it. */
-export async function findDeclaredVolumes(db, ticketId) {
-  const rows = await queryDeclaredVolumes(db, {ticketId});
-  return new Map(rows.map(row => [row.jobId, row.volumeL]));
-}
-
-export async function insertTicket(tx, values, jobs) {
-  const [ticket] = await tx.insert(tickets).values(values).returning();
-  await tx.insert(ticketJobs).values(
-    jobs.map(job => ({
-      ticketId: ticket.id,
-      jobId: job.id,
-      volumeL: job.volumeL,
-    })),
-  );
+export async function insertTicket(tx, values) {
+  const [ticket] = await executeTicketInsert(tx, values);
   return ticket;
 }
 
-export async function updateTicket(tx, ticketId, values) {
-  await tx.update(tickets).set(values).where(eq(tickets.id, ticketId));
+const executeTicketUpdate = defineWriteQuery('update_ticket', (db, columns) =>
+  db.update(tickets).set(columns).where(TICKET_FILTERS.id),
+);
+
+export async function updateTicket(tx, id, values) {
+  await executeTicketUpdate(tx, values, {id});
 }
 
-export async function releaseTicketJobs(tx, ticketId, now) {
-  await tx
-    .update(ticketJobs)
-    .set({releasedAt: now})
-    .where(eq(ticketJobs.ticketId, ticketId));
-}
+/** Takes `{ticketId}`, and records the current volume of each job on that ticket. */
+export const declareTicketJobs = definePreparedQuery(
+  'declare_ticket_jobs',
+  db =>
+    db.insert(ticketJobs).select(
+      db
+        .select({
+          ticketId: trapJobs.ticketId,
+          jobId: trapJobs.id,
+          volumeL: trapJobs.volumeL,
+          releasedAt: sql`null`.as('released_at'),
+        })
+        .from(trapJobs)
+        .where(eq(trapJobs.ticketId, sql.placeholder('ticketId'))),
+    ),
+);
+
+/** Takes `{ticketId, now}`. */
+export const releaseTicketJobs = definePreparedQuery(
+  'release_ticket_jobs',
+  db =>
+    db
+      .update(ticketJobs)
+      .set({releasedAt: sql.placeholder('now')})
+      .where(eq(ticketJobs.ticketId, sql.placeholder('ticketId'))),
+);

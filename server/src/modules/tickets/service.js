@@ -7,10 +7,10 @@ import {getCrewDriverId} from '../auth/crew.js';
 import {createRecordOnce} from '../idempotency/service.js';
 import {findPlant} from '../plants/queries.js';
 import {publishTicketMessage} from '../push/queries.js';
-import {findJobs, updateJobs} from '../trapJobs/queries.js';
+import {findDeclaredJobs, updateJobs} from '../trapJobs/queries.js';
 import {lockUnticketedJobs} from '../trapJobs/service.js';
 import {
-  findDeclaredVolumes,
+  declareTicketJobs,
   findTicket,
   findTickets,
   insertTicket,
@@ -43,11 +43,11 @@ export async function listTickets(db, {user, query}) {
 }
 
 /** Returns `job` without the correction and rejections that followed `ticket`. */
-function getJobAsDeclared(job, ticket, volumeL) {
-  const isUncorrected = volumeL === job.originalVolumeL;
+function getJobAsDeclared({declaredL, ...job}, ticket) {
+  const isUncorrected = declaredL === job.originalVolumeL;
   return {
     ...job,
-    volumeL,
+    volumeL: declaredL,
     originalVolumeL: isUncorrected ? null : job.originalVolumeL,
     correctionReason: isUncorrected ? null : job.correctionReason,
     rejectedTicketNumbers: job.rejectedTicketNumbers.filter(
@@ -57,14 +57,8 @@ function getJobAsDeclared(job, ticket, volumeL) {
 }
 
 async function addJobs(db, ticket) {
-  const volumeByJobId = await findDeclaredVolumes(db, ticket.id);
-  const jobs = await findJobs(db, ticket.jobIds);
-  return {
-    ...ticket,
-    jobs: jobs.map(job =>
-      getJobAsDeclared(job, ticket, volumeByJobId.get(job.id)),
-    ),
-  };
+  const jobs = await findDeclaredJobs(db, ticket.id);
+  return {...ticket, jobs: jobs.map(job => getJobAsDeclared(job, ticket))};
 }
 
 /** Applies no scope; the caller has established the user's access. */
@@ -145,8 +139,9 @@ async function submitLoad(tx, {user, body, now}) {
     declaredL,
     createdAt: now,
   };
-  const ticket = await insertTicket(tx, values, jobs);
+  const ticket = await insertTicket(tx, values);
   await updateJobs(tx, body.jobIds, {ticketId: ticket.id});
+  await declareTicketJobs(tx, {ticketId: ticket.id});
   await recordTicketEvent(tx, {
     user,
     ticket,

@@ -1,8 +1,10 @@
-import {and, desc, eq, inArray, isNull, or, sql} from 'drizzle-orm';
+import {and, desc, eq, isNull, or, sql} from 'drizzle-orm';
+import {inPlaceholderIds} from '../../db/conditions.js';
 import {aggregateJsonRows, createJsonRowsDecoder} from '../../db/jsonRows.js';
 import {
   defineFilteredQuery,
-  inPlaceholderArray,
+  definePreparedQuery,
+  defineWriteQuery,
 } from '../../db/preparedQuery.js';
 import {
   entities,
@@ -77,7 +79,9 @@ function hasCompanyRequest(condition) {
 }
 
 const JOB_FILTERS = {
-  ids: inPlaceholderArray(trapJobs.id, 'ids'),
+  id: eq(trapJobs.id, sql.placeholder('id')),
+  ticketId: eq(trapJobs.ticketId, sql.placeholder('ticketId')),
+  ids: inPlaceholderIds(trapJobs.id, 'ids'),
   isCrewJob: hasCompanyRequest(
     or(IS_ON_CREW_TANKER, eq(requests.driverId, sql.placeholder('driverId'))),
   ),
@@ -96,26 +100,34 @@ function getCrewScope(user) {
   return {driverId: getCrewDriverId(user), tankerId, companyId};
 }
 
-// A null limit means no limit.
-const queryJobs = defineFilteredQuery('jobs', JOB_FILTERS, (db, condition) =>
-  db
-    .select(JOB_COLUMNS)
+function selectJobs(db, extraColumns) {
+  return db
+    .select({...JOB_COLUMNS, ...extraColumns})
     .from(trapJobs)
     .innerJoin(traps, eq(traps.id, trapJobs.trapId))
     .innerJoin(entities, eq(entities.id, traps.entityId))
     .innerJoin(users, eq(users.id, trapJobs.performedBy))
-    .where(condition)
-    .orderBy(desc(trapJobs.cleanedAt), desc(trapJobs.id))
-    .limit(sql.placeholder('limit')),
-);
-
-export function findJobs(db, ids) {
-  return queryJobs(db, {ids, limit: null});
+    .orderBy(desc(trapJobs.cleanedAt), desc(trapJobs.id));
 }
 
+const queryJobs = defineFilteredQuery('jobs', JOB_FILTERS, (db, condition) =>
+  selectJobs(db).where(condition).limit(sql.placeholder('limit')),
+);
+
 export async function findJob(db, id) {
-  const [job] = await findJobs(db, [id]);
+  const [job] = await queryJobs(db, {id, limit: 1});
   return job;
+}
+
+const queryDeclaredJobs = definePreparedQuery('declared_jobs', db =>
+  selectJobs(db, {declaredL: ticketJobs.volumeL})
+    .innerJoin(ticketJobs, eq(ticketJobs.jobId, trapJobs.id))
+    .where(eq(ticketJobs.ticketId, sql.placeholder('ticketId'))),
+);
+
+/** Returns the jobs that a ticket declared, each with its volume on it as `declaredL`. */
+export function findDeclaredJobs(db, ticketId) {
+  return queryDeclaredJobs(db, {ticketId});
 }
 
 export function findTankerLoad(db, user, page) {
@@ -128,15 +140,23 @@ const queryJobsForUpdate = defineFilteredQuery(
   JOB_FILTERS,
   (db, condition) =>
     db
-      .select()
+      .select({
+        id: trapJobs.id,
+        status: trapJobs.status,
+        trapCapacityL: trapJobs.trapCapacityL,
+        tankerId: trapJobs.tankerId,
+        ticketId: trapJobs.ticketId,
+        volumeL: trapJobs.volumeL,
+        originalVolumeL: trapJobs.originalVolumeL,
+      })
       .from(trapJobs)
       .where(condition)
       .orderBy(trapJobs.id)
       .for('no key update'),
 );
 
-export function lockJobs(tx, ids) {
-  return queryJobsForUpdate(tx, {ids});
+export function lockTicketJobs(tx, ticketId) {
+  return queryJobsForUpdate(tx, {ticketId});
 }
 
 /** Locks those of `ids` that are on the crew's tanker or belong to its requests. */
@@ -144,20 +164,28 @@ export function lockCrewJobs(tx, user, ids) {
   return queryJobsForUpdate(tx, {ids, isCrewJob: true, ...getCrewScope(user)});
 }
 
-export async function insertJob(tx, job) {
-  await tx.insert(trapJobs).values(job);
-}
+export const insertJob = defineWriteQuery('insert_job', (db, columns) =>
+  db.insert(trapJobs).values(columns),
+);
+
+const executeJobsUpdate = defineWriteQuery('update_jobs', (db, columns) =>
+  db.update(trapJobs).set(columns).where(JOB_FILTERS.ids),
+);
 
 export async function updateJobs(tx, ids, values) {
-  await tx.update(trapJobs).set(values).where(inArray(trapJobs.id, ids));
+  await executeJobsUpdate(tx, values, {ids});
 }
 
+const queryTankerCompany = definePreparedQuery('tanker_company', db =>
+  db
+    .select({companyId: tankers.companyId})
+    .from(tankers)
+    .where(eq(tankers.id, sql.placeholder('tankerId'))),
+);
+
 export async function isCompanyTanker(db, companyId, tankerId) {
-  const tankerCount = await db.$count(
-    tankers,
-    and(eq(tankers.id, tankerId), eq(tankers.companyId, companyId)),
-  );
-  return tankerCount > 0;
+  const [tanker] = await queryTankerCompany(db, {tankerId});
+  return tanker?.companyId === companyId;
 }
 
 export async function upsertRefusedJob(db, refusedJob) {
@@ -170,14 +198,17 @@ export async function upsertRefusedJob(db, refusedJob) {
     });
 }
 
-export async function resolveRefusedJob(tx, {jobId, performedBy, now}) {
-  await tx
-    .update(refusedTrapJobs)
-    .set({resolvedAt: now})
-    .where(
-      and(
-        eq(refusedTrapJobs.jobId, jobId),
-        eq(refusedTrapJobs.performedBy, performedBy),
+/** Takes `{jobId, performedBy, now}`. */
+export const resolveRefusedJob = definePreparedQuery(
+  'resolve_refused_job',
+  db =>
+    db
+      .update(refusedTrapJobs)
+      .set({resolvedAt: sql.placeholder('now')})
+      .where(
+        and(
+          eq(refusedTrapJobs.jobId, sql.placeholder('jobId')),
+          eq(refusedTrapJobs.performedBy, sql.placeholder('performedBy')),
+        ),
       ),
-    );
-}
+);
