@@ -4,6 +4,7 @@ import {createApp} from './app.js';
 import {loadConfig} from './config.js';
 import {closeDatabase, createDatabase} from './db/client.js';
 import {createLogger} from './logger.js';
+import {warmUpRenderer} from './modules/documents/renderPool.js';
 import {startPushListener} from './modules/push/listener.js';
 
 // Longer than the 60 s idle timeout of common reverse proxies.
@@ -49,6 +50,9 @@ async function runServer() {
   lifecycleLogger.info(
     {host: config.host, port: server.address().port},
     'listening',
+  );
+  warmUpRenderer(config.timeZone).catch(error =>
+    logger.error({err: error}, 'PDF renderer failed to start'),
   );
 
   await stopSignal;

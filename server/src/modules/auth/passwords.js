@@ -1,4 +1,8 @@
 import {hash, verify} from '@node-rs/argon2';
+import pLimit from 'p-limit';
+
+// Each hash takes 19 MiB and one of the four threads that also compress responses.
+const limitHashing = pLimit(1);
 
 // Keyboards differ in whether they compose accented characters.
 function normalizePassword(password) {
@@ -7,9 +11,9 @@ function normalizePassword(password) {
 
 /** Returns the Argon2id hash of `password`. */
 export function hashPassword(password) {
-  return hash(normalizePassword(password));
+  return limitHashing(() => hash(normalizePassword(password)));
 }
 
 export function verifyPassword(passwordHash, password) {
-  return verify(passwordHash, normalizePassword(password));
+  return limitHashing(() => verify(passwordHash, normalizePassword(password)));
 }

@@ -7,6 +7,7 @@ import {defineInspectionReport} from './templates/inspectionReport.js';
 import {defineInvoice} from './templates/invoice.js';
 import {defineManifest} from './templates/manifest.js';
 import {defineServiceRecord} from './templates/serviceRecord.js';
+import {defineWarmUp} from './templates/warmUp.js';
 
 /**
  * @typedef {object} DocumentDefinition The return value of a template.
@@ -23,6 +24,7 @@ const TEMPLATES = {
   invoice: defineInvoice,
   manifest: defineManifest,
   serviceRecord: defineServiceRecord,
+  warmUp: defineWarmUp,
 };
 
 const FONT_FILES = [

@@ -1,3 +1,4 @@
+import pLimit from 'p-limit';
 import sharp from 'sharp';
 import {ApiError} from '../../errors.js';
 import {MAX_PHOTO_PIXELS} from '../../limits.js';
@@ -8,6 +9,9 @@ const THUMBNAIL_EDGE_PIXELS = 480;
 
 // No image is processed twice, so the cache would only hold memory.
 sharp.cache(false);
+
+// Each encoding holds a decoded image and one of the four threads that also compress responses.
+const limitEncoding = pLimit(1);
 
 function throwInvalidImage() {
   throw new ApiError(
@@ -51,8 +55,10 @@ function encodeJpeg(content, maxEdgePixels) {
 /** Verifies an upload and returns it as upright JPEGs without metadata, by size. */
 export async function encodePhoto(content) {
   await assertAcceptedImage(content);
-  const full = await encodeJpeg(content, FULL_EDGE_PIXELS).catch(
-    throwInvalidImage,
-  );
-  return {full, thumbnail: await encodeJpeg(full, THUMBNAIL_EDGE_PIXELS)};
+  return limitEncoding(async () => {
+    const full = await encodeJpeg(content, FULL_EDGE_PIXELS).catch(
+      throwInvalidImage,
+    );
+    return {full, thumbnail: await encodeJpeg(full, THUMBNAIL_EDGE_PIXELS)};
+  });
 }
