@@ -63,6 +63,7 @@ input,
 select,
 textarea {
   outline: none;
+  text-overflow: ellipsis;
 }
 
 input:autofill {

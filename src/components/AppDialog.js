@@ -38,8 +38,7 @@ export function AppDialog({
           <Dialog
             visible
             dismissable={!hasTypedText}
-            dismissableBackButton={!hasTypedText}
-            onDismiss={onDismiss}
+            onDismiss={hasTypedText ? undefined : onDismiss}
             style={styles.dialog}>
             <FormScrollView
               submitCount={submitCount}

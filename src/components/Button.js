@@ -70,6 +70,6 @@ const styles = StyleSheet.create({
     borderRadius: radii.full,
   },
   compact: {minHeight: sizes.touchTarget, paddingHorizontal: spacing.lg},
-  flexible: {flex: 1, paddingHorizontal: spacing.md},
+  flexible: {flexGrow: 1, flexShrink: 1, paddingHorizontal: spacing.sm},
   label: {flexShrink: 1},
 });

@@ -7,10 +7,11 @@ export function compareValues(a, b) {
 
 /** Returns a copy in ascending order. `getNumber` runs once per item and may return an infinity. */
 export function sortByNumber(items, getNumber) {
+  const numbers = items.map(item => getNumber(item));
   return items
-    .map(item => ({item, number: getNumber(item)}))
-    .sort((a, b) => a.number - b.number || 0)
-    .map(({item}) => item);
+    .map((_, index) => index)
+    .sort((a, b) => numbers[a] - numbers[b] || 0)
+    .map(index => items[index]);
 }
 
 export function sortByEarliest(items, getTimestamp) {

@@ -37,7 +37,7 @@ export function TankerCard() {
   );
   return (
     <Card accessible>
-      <Row>
+      <Row gap="sm">
         <IconTile icon={TruckIcon} tone={tone} />
         <Column isFlexible>
           <Quantity

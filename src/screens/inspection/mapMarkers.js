@@ -39,7 +39,7 @@ function filterVisibleItems(
 }
 
 // Cell widths are powers of two and heights follow the whole degree of
-// latitude, so the cells stay put while the map pans.
+// latitude, so panning does not change the cell boundaries.
 function aggregateByCell(items, region) {
   const cellWidth =
     2 ** Math.ceil(Math.log2(region.longitudeDelta / GRID_COLUMN_COUNT));

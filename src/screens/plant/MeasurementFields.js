@@ -5,7 +5,7 @@ import {useTariffsQuery} from '../../api/plant';
 import {Banner} from '../../components/Banner';
 import {Card} from '../../components/Card';
 import {FormField} from '../../components/FormField';
-import {Column, Row} from '../../components/Layout';
+import {Row} from '../../components/Layout';
 import {Litres} from '../../components/Litres';
 import {LitresField} from '../../components/LitresField';
 import {SelectField} from '../../components/SelectField';
@@ -34,22 +34,20 @@ export function MeasurementFields({ticket, form}) {
 
   return (
     <Card>
-      <Row isTopAligned>
-        <Column isFlexible>
-          <FormField label={t('ticket.declared')}>
-            <View style={styles.declared}>
-              <Litres value={ticket.declaredL} variant="title" />
-            </View>
-          </FormField>
-        </Column>
-        <Column isFlexible>
+      <Row isTopAligned isWrapping>
+        <FormField label={t('ticket.declared')} style={styles.declaredField}>
+          <View style={styles.declared}>
+            <Litres value={ticket.declaredL} variant="title" />
+          </View>
+        </FormField>
+        <View style={styles.measuredField}>
           <LitresField
             label={t('review.measured')}
             value={values.measuredText}
             onChangeText={measuredText => changeValues({measuredText})}
             error={visibleErrors.measured}
           />
-        </Column>
+        </View>
       </Row>
       {isFlagged && (
         <Banner
@@ -90,5 +88,7 @@ export function MeasurementFields({ticket, form}) {
 }
 
 const styles = StyleSheet.create({
+  declaredField: {flexGrow: 1, flexBasis: 120},
+  measuredField: {flexGrow: 1, flexBasis: 150},
   declared: {minHeight: sizes.control, justifyContent: 'center'},
 });

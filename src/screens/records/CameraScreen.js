@@ -129,7 +129,7 @@ export function CameraScreen({route}) {
       />
       <View style={styles.endSlot}>
         {photos.length > 0 && (
-          <Button label={t('common.done')} onPress={goBack} />
+          <Button isCompact label={t('common.done')} onPress={goBack} />
         )}
       </View>
     </Row>
