@@ -175,3 +175,15 @@ test('names the source of a job id when the id is malformed', async () => {
 
   expect(stderr).toMatch('Expected an id from "export refused-jobs"');
 });
+
+test('refuses to export when npm has consumed --to', async () => {
+  const {stderr} = await runCommand('npm', [
+    'run',
+    'admin',
+    'export',
+    'jobs',
+    '--to=2026-03-31',
+  ]);
+
+  expect(stderr).toMatch('npm read --to as its own option');
+});

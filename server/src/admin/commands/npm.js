@@ -9,8 +9,13 @@ function listFlags(command) {
   ];
 }
 
-function getNpmVariableName(flag) {
-  return `npm_config_${flag.replace(/^-+/, '').replaceAll('-', '_')}`;
+function isConsumedByNpm(flag) {
+  const name = flag.replace(/^-+/, '').replaceAll('-', '_');
+  // npm 11 reads --to as an abbreviation of its own --token-description.
+  const configNames = name === 'to' ? [name, 'token_description'] : [name];
+  return configNames.some(
+    configName => `npm_config_${configName}` in process.env,
+  );
 }
 
 /**
@@ -18,9 +23,7 @@ function getNpmVariableName(flag) {
  * sets an npm_config_* variable, so an import with `--dry-run` would write.
  */
 export function assertOptionsForwarded(program) {
-  const consumedFlag = listFlags(program).find(
-    flag => getNpmVariableName(flag) in process.env,
-  );
+  const consumedFlag = listFlags(program).find(isConsumedByNpm);
   if (IS_NPM_SCRIPT && consumedFlag) {
     throw new Error(
       `npm read ${consumedFlag} as its own option, so nothing was run. Put "--" before the command: npm run admin -- <command> ${consumedFlag}`,
