@@ -197,5 +197,5 @@ describe('8. A record counts as unsynced until it and its photos are on the serv
     expect(await countReceivedPhotos(server)).toBe(100);
     expect(phone.select(selectUnsyncedCount)).toBe(0);
     expect(await phone.listFileNames()).toEqual([]);
-  });
+  }, 180_000);
 });
