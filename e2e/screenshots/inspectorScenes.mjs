@@ -18,7 +18,9 @@ async function captureListStates(phone) {
 
 async function captureSelectedPin(phone) {
   await phone.pressTab('tabs.Map');
-  await phone.fillField('entities.searchPlaceholder', 'Saffron House Kitchen');
+  await phone.pressButton('map.showMyPosition');
+  await phone.takeScreenshot('map-my-position');
+  await phone.page.mouse.dblclick(240, 390);
   await phone.page
     .getByTestId('cluster-map')
     .getByRole('button', {name: 'Saffron House Kitchen'})

@@ -12,12 +12,19 @@ import {Touchable} from './Touchable';
 function ToastCard({icon: Icon, color, toast}) {
   useAnnouncement([toast.text1, toast.text2].filter(Boolean).join(' '));
   return (
-    <Touchable role="alert" onPress={toast.hide} style={styles.card}>
-      <Icon size={24} color={color} />
+    <Touchable
+      role="alert"
+      onPress={toast.hide}
+      style={[styles.card, {backgroundColor: color}]}>
+      <Icon size={24} color={colors.onPrimary} />
       <Column isFlexible>
-        <AppText variant="bodyStrong">{toast.text1}</AppText>
+        <AppText variant="bodyStrong" color={colors.onPrimary}>
+          {toast.text1}
+        </AppText>
         {Boolean(toast.text2) && (
-          <AppText numberOfLines={3}>{toast.text2}</AppText>
+          <AppText color={colors.onPrimary} numberOfLines={3}>
+            {toast.text2}
+          </AppText>
         )}
       </Column>
     </Touchable>
@@ -58,7 +65,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.md,
     borderRadius: radii.card,
-    backgroundColor: colors.track,
+
     boxShadow: `0 8px 24px ${colors.scrim}`,
   },
 });
