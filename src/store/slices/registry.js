@@ -1,5 +1,6 @@
 import {createSlice, original} from '@reduxjs/toolkit';
 import {normalizeIdentifier} from '@trapline/domain';
+import {compareValues} from '../../utils/collections';
 import {endSession} from './session';
 
 /**
@@ -11,7 +12,8 @@ import {endSession} from './session';
 // key as the records, so the two agree after an interruption.
 const initialState = {records: [], updatedSince: null, download: null};
 
-// Stored at sync time, because normalizing 15,000 names would slow every launch.
+// Entities are stored with this key and in its order, because normalizing and
+// sorting 15,000 names would slow every launch.
 function toCachedEntity(entity) {
   return {
     ...entity,
@@ -31,12 +33,15 @@ function toCachedTrap(trap) {
   };
 }
 
-function createRegistrySlice(name, toCachedRecord) {
+function createRegistrySlice(name, toCachedRecord, compareRecords) {
   function mergeRecords(records, items) {
     const changedIds = new Set(items.map(item => item.id));
     const merged = records
       .filter(record => !changedIds.has(record.id))
       .concat(items.filter(item => item.active).map(toCachedRecord));
+    if (compareRecords) {
+      merged.sort(compareRecords);
+    }
     // Immer does not traverse a frozen array.
     return Object.freeze(merged);
   }
@@ -67,5 +72,9 @@ function createRegistrySlice(name, toCachedRecord) {
   });
 }
 
-export const entitiesSlice = createRegistrySlice('entities', toCachedEntity);
+export const entitiesSlice = createRegistrySlice(
+  'entities',
+  toCachedEntity,
+  (a, b) => compareValues(a.searchKey, b.searchKey),
+);
 export const trapsSlice = createRegistrySlice('traps', toCachedTrap);
