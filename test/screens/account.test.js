@@ -138,6 +138,20 @@ describe('Language', () => {
     expect(services.locale.isRtlLayout()).toBe(true);
   });
 
+  test("changes from Plus Jakarta Sans to the phone's own font for Arabic", async () => {
+    await renderApp({server});
+    expect(await screen.findByText('Sign in')).toHaveStyle({
+      fontFamily: 'PlusJakartaSans-Bold',
+    });
+
+    await pressButton('English');
+    await pressRadio('العربية');
+
+    expect(await screen.findByText(ar.signIn.submit)).toHaveStyle({
+      fontFamily: 'System',
+    });
+  });
+
   test('keeps a draft through a switch and its restart', async () => {
     const {restartApp} = await renderApp({server, username: 'driver'});
     await openCleaningForm('Cedar Bakery', 'Bakehouse');

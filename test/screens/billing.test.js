@@ -8,17 +8,23 @@ import {
   pressTab,
   renderApp,
   setUpTestServer,
+  startButtonAction,
   waitForSharedFile,
 } from '../utils';
 
 const server = setUpTestServer();
 
-/** Marks a ticket of 1,200 L and grade B as discharged, which opens Billing. */
-async function renderBilling() {
+async function renderApprovedTicket() {
   await createApprovedTicket(server, {measuredL: 1200, grade: 'B'});
   const app = await renderApp({server, username: 'operator'});
   await pressTab('Tickets');
   await pressButton('K 48213');
+  return app;
+}
+
+/** Marks a ticket of 1,200 L and grade B as discharged, which opens Billing. */
+async function renderBilling() {
+  const app = await renderApprovedTicket();
   await pressButton('Mark discharged');
   return {...app, operator: await server.signIn('operator')};
 }
@@ -56,9 +62,24 @@ describe('Billing', () => {
     expect(screen.queryByText('Issue invoice')).not.toBeOnTheScreen();
   });
 
+  test('does not open when the discharge is answered after the operator went back', async () => {
+    const {controls} = await renderApprovedTicket();
+    const deliverResponse = controls.network.addFault({
+      type: 'pausedResponse',
+      url: /\/discharge$/,
+    });
+    await startButtonAction('Mark discharged');
+    await pressButton('Back');
+
+    deliverResponse();
+
+    expect(await screen.findByText('Not billed')).toBeOnTheScreen();
+    expect(screen.getByRole('tab', {name: 'Tickets'})).toBeSelected();
+  });
+
   test('disables Issue invoice with "Connect to continue." when offline', async () => {
     const {controls} = await renderBilling();
-    await screen.findByText('AED 180.00');
+    await screen.findByRole('button', {name: 'Issue invoice', disabled: false});
 
     controls.network.setOffline(true);
 

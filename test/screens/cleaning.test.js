@@ -200,6 +200,17 @@ describe('Camera', () => {
     ).toBeOnTheScreen();
   });
 
+  test('runs until the photo is saved when it is closed during a capture', async () => {
+    await openCamera();
+
+    fireEvent.press(screen.getByRole('button', {name: 'Shutter'}));
+    fireEvent.press(screen.getByRole('button', {name: 'Close'}));
+
+    expect(queryRunningCamera()).toBeOnTheScreen();
+    await screen.findByLabelText('Volume collected');
+    expect(screen.getByLabelText('Open before photo')).toBeOnTheScreen();
+  });
+
   test('is released in the background', async () => {
     await openCamera();
 

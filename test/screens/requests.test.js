@@ -1,6 +1,7 @@
 import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
 import {Platform} from 'react-native';
 import {
+  buildFixtures,
   fillField,
   openCleaningForm,
   pressAndroidBack,
@@ -50,6 +51,17 @@ describe('Requests', () => {
     await setAppState('active');
 
     expect(await screen.findByText('Assigned 1')).toBeOnTheScreen();
+  });
+
+  test('keeps the list and says "Not updated" when a refresh fails', async () => {
+    const {controls} = await renderApp({server, username: 'driver'});
+    await screen.findByText('Synced');
+    controls.network.addFault({type: 'serverError', url: '/requests'});
+
+    await pullToRefresh('Cedar Bakery');
+
+    expect(await screen.findByText('Not updated')).toBeOnTheScreen();
+    expect(screen.getByText('Cedar Bakery')).toBeOnTheScreen();
   });
 
   test('lists a cancelled request until its draft is discarded', async () => {
@@ -103,6 +115,27 @@ describe('Request detail', () => {
     await screen.findByText('Bakehouse');
     expect(screen.getByText('Your crew has no tanker')).toBeOnTheScreen();
     expect(screen.queryByRole('button', {name: 'Start'})).not.toBeOnTheScreen();
+  });
+
+  test('lists a draft whose trap the office removed from the request', async () => {
+    const {controls} = await renderApp({server, username: 'driver'});
+    await screen.findByText('Synced');
+    // The office can change a request only until Start reaches the server.
+    controls.network.setOffline(true);
+    await openCleaningForm('Lantern Noodle Bar', 'Main kitchen');
+    await fillField('Volume collected', '350');
+    await pressButton('Back');
+    const [request] = buildFixtures().requests;
+    await server.importRows('requests', [
+      {...request, trapLabels: 'Dishwash area'},
+    ]);
+
+    controls.network.setOffline(false);
+
+    await screen.findByText('0 of 1 done');
+    expect(
+      screen.getByRole('button', {name: 'Main kitchen'}),
+    ).toHaveTextContent(/Draft/);
   });
 
   test("opens the maps app at the entity's position on Navigate", async () => {

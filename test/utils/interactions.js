@@ -1,20 +1,29 @@
 import {
   act,
+  fireEvent,
   fireEventAsync,
   screen,
   waitFor,
 } from '@testing-library/react-native';
 import {Platform} from 'react-native';
 
-// userEvent holds each press for 130 ms of real time, which adds minutes to the suite.
-async function pressByRole(role, name) {
-  await fireEventAsync.press(
-    await screen.findByRole(role, {name, disabled: false, busy: false}),
-  );
+function findPressable(role, name) {
+  return screen.findByRole(role, {name, disabled: false, busy: false});
 }
 
+// userEvent holds each press for 130 ms of real time, which adds minutes to the suite.
+async function pressByRole(role, name) {
+  await fireEventAsync.press(await findPressable(role, name));
+}
+
+/** Resolves when the button's action has settled. */
 export function pressButton(name) {
   return pressByRole('button', name);
+}
+
+/** Presses a button and resolves while its action is still running. */
+export async function startButtonAction(name) {
+  fireEvent.press(await findPressable('button', name));
 }
 
 export function pressCheckbox(name) {
@@ -76,8 +85,4 @@ export async function pullToRefresh(text) {
   await act(async () => {
     control.props.onRefresh();
   });
-}
-
-export function waitForTextRemoval(text) {
-  return waitFor(() => expect(screen.queryByText(text)).not.toBeOnTheScreen());
 }
