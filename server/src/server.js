@@ -1,14 +1,12 @@
 import {once} from 'node:events';
-import {createServer} from 'node:http';
 import {createApp} from './app.js';
 import {loadConfig} from './config.js';
 import {closeDatabase, createDatabase} from './db/client.js';
+import {createHttpServer} from './httpServer.js';
 import {createLogger} from './logger.js';
 import {warmUpRenderer} from './modules/documents/renderPool.js';
 import {startPushListener} from './modules/push/listener.js';
 
-// Longer than the 60 s idle timeout of common reverse proxies.
-const KEEP_ALIVE_TIMEOUT_MS = 65000;
 const DRAIN_TIMEOUT_MS = 25000;
 const IDLE_CHECK_INTERVAL_MS = 100;
 
@@ -35,8 +33,7 @@ async function runServer() {
   const logger = createLogger(config.logLevel);
   const db = createDatabase(config.databaseUrl);
   const pushListener = await startPushListener(config.databaseUrl, logger);
-  const server = createServer(
-    {keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS},
+  const server = createHttpServer(
     createApp({db, config, logger, pushListener}),
   );
   const stopSignal = Promise.race([

@@ -6,6 +6,7 @@ import supertest from 'supertest';
 import {afterAll} from 'vitest';
 import {createApp} from '../../src/app.js';
 import {closeDatabase, createDatabase} from '../../src/db/client.js';
+import {createHttpServer} from '../../src/httpServer.js';
 import {createLogger} from '../../src/logger.js';
 import {generateToken} from '../../src/modules/auth/tokens.js';
 import {startPushListener} from '../../src/modules/push/listener.js';
@@ -33,7 +34,7 @@ export async function serveApp(config) {
     pushListener,
     validateResponses: true,
   });
-  const server = app.listen(0, '127.0.0.1');
+  const server = createHttpServer(app).listen(0, '127.0.0.1');
   await once(server, 'listening');
   const baseUrl = `http://127.0.0.1:${server.address().port}`;
 
