@@ -58,6 +58,7 @@ async function assertUnrecordedWaste(tx, body) {
       and(
         eq(trapJobs.requestId, body.requestId),
         eq(trapJobs.trapId, body.trapId),
+        isNull(trapJobs.replacedAt),
       ),
     );
   const duplicate = storedJobs.find(job => job.tankerId === body.tankerId);
