@@ -21,7 +21,11 @@ function createResponse(config, status, contentType, data) {
 
 async function respondWithError(config, status, code) {
   const message = `Request failed with status code ${status}`;
-  const body = JSON.stringify({error: {code, message, details: {}}});
+  const json = JSON.stringify({error: {code, message, details: {}}});
+  const body =
+    config.responseType === 'arraybuffer'
+      ? new TextEncoder().encode(json)
+      : json;
   const response = createResponse(config, status, 'application/json', body);
   if (!config.validateStatus || config.validateStatus(status)) {
     return response;

@@ -21,6 +21,14 @@ const DOCUMENT_PATHS = {
   inspectionReport: id => `/inspections/${id}/report`,
 };
 
+// A failed download has a JSON body, which arrives as bytes like a PDF. Only its
+// ASCII fields are used, so it needs no UTF-8 decoder.
+function parseErrorBody(bytes, headers) {
+  return headers.hasContentType('application/json')
+    ? JSON.parse(String.fromCharCode(...new Uint8Array(bytes)))
+    : bytes;
+}
+
 /**
  * @param {keyof typeof DOCUMENT_PATHS} documentType
  * @returns {Promise<ArrayBuffer>}
@@ -28,6 +36,7 @@ const DOCUMENT_PATHS = {
 export async function fetchDocument(client, documentType, recordId) {
   const {data} = await client.get(DOCUMENT_PATHS[documentType](recordId), {
     responseType: 'arraybuffer',
+    transformResponse: parseErrorBody,
     timeout: FILE_TIMEOUT_MS,
   });
   return data;

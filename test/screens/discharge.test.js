@@ -237,6 +237,23 @@ describe('Sharing', () => {
     });
   });
 
+  test('returns to Sign-in when the download is answered with 401', async () => {
+    const ticket = await createPendingTicket(server);
+    await renderApp({
+      server,
+      username: 'driver',
+      arrangeDevice: controls => controls.push.setEnabled(false),
+    });
+    await pressTab('Discharge');
+    await pressButton(ticket.number);
+    await server.runSql('delete from sessions');
+
+    await pressButton('Share manifest');
+
+    expect(await screen.findByLabelText('Password')).toBeOnTheScreen();
+    expect(screen.queryByText(/reach the server/)).not.toBeOnTheScreen();
+  });
+
   test("shares a collected request's service record as a PDF", async () => {
     const driver = await server.signIn('driver');
     await driver.cleanTrap('Bakehouse');
