@@ -33,7 +33,6 @@ export function createFakeServices({
 } = {}) {
   const activityLog = createActivityLog();
   const permissionFakes = createFakePermissions({activityLog});
-  const {permissions} = permissionFakes;
   const {isGranted} = permissionFakes.controls;
 
   const fakesByName = {
@@ -50,7 +49,6 @@ export function createFakeServices({
     nfc: createFakeNfc({activityLog}),
     notifications: createFakeNotifications({
       activityLog,
-      permissions,
       isGranted,
     }),
     permissions: permissionFakes,

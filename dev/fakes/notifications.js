@@ -1,14 +1,11 @@
 import {createEmitter} from './emitter';
 
-export function createFakeNotifications({activityLog, permissions, isGranted}) {
+export function createFakeNotifications({activityLog, isGranted}) {
   const presses = createEmitter();
   let launchNotificationId = null;
 
   return {
     notifications: {
-      async requestPermission() {
-        await permissions.requestPermission('notifications');
-      },
       async showNotification(notification) {
         if (isGranted('notifications')) {
           activityLog.addEntry('notification', notification);

@@ -26,9 +26,10 @@ export function FormField({label, error, isFocused, style, children}) {
 }
 
 /** Returns the style of the box around a text, select or date control. */
-export function getControlStyle({isFocused, hasError}) {
+export function getControlStyle({isOutlined, isFocused, hasError}) {
   return [
     styles.control,
+    isOutlined && styles.outlined,
     isFocused && styles.focused,
     hasError && styles.invalid,
   ];
@@ -47,6 +48,7 @@ const styles = StyleSheet.create({
     borderRadius: radii.field,
     backgroundColor: colors.surfaceVariant,
   },
+  outlined: {borderColor: colors.outline},
   focused: {borderColor: colors.primary},
   invalid: {borderColor: colors.danger},
 });

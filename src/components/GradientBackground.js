@@ -4,14 +4,18 @@ import Svg, {Defs, LinearGradient, Rect, Stop} from 'react-native-svg';
 import {colors} from '../theme';
 
 /** Fills its parent with a tint that fades out from the top. `endOffset` is a fraction of the height. */
-export function GradientBackground({color = colors.primary, endOffset = 1}) {
+export function GradientBackground({
+  color = colors.primary,
+  startOpacity = 0.2,
+  endOffset = 1,
+}) {
   const gradientId = useId();
   return (
-    <View style={StyleSheet.absoluteFill}>
+    <View style={[StyleSheet.absoluteFill, styles.inert]}>
       <Svg width="100%" height="100%">
         <Defs>
           <LinearGradient id={gradientId} x1="0" y1="0" x2="0" y2="1">
-            <Stop offset={0} stopColor={color} stopOpacity={0.2} />
+            <Stop offset={0} stopColor={color} stopOpacity={startOpacity} />
             <Stop offset={endOffset} stopColor={color} stopOpacity={0} />
           </LinearGradient>
         </Defs>
@@ -20,3 +24,7 @@ export function GradientBackground({color = colors.primary, endOffset = 1}) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({
+  inert: {pointerEvents: 'none'},
+});

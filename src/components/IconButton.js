@@ -11,13 +11,17 @@ export function IconButton({
   style,
   ...touchableProps
 }) {
-  const {backgroundColor, color} =
-    BUTTON_COLORS[isDisabled ? 'disabled' : variant];
+  const {backgroundColor, color} = BUTTON_COLORS[variant];
   return (
     <Touchable
       aria-label={label}
       disabled={isDisabled}
-      style={[styles.button, {backgroundColor}, style]}
+      style={[
+        styles.button,
+        {backgroundColor},
+        isDisabled && styles.disabled,
+        style,
+      ]}
       {...touchableProps}>
       <Icon size={22} color={color} />
     </Touchable>
@@ -25,6 +29,7 @@ export function IconButton({
 }
 
 const styles = StyleSheet.create({
+  disabled: {opacity: 0.4},
   button: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

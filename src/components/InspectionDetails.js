@@ -41,6 +41,7 @@ function ChecklistRow({row}) {
         <IconLabel
           key={finding}
           icon={TriangleAlertIcon}
+          tone="warning"
           label={t(`inspection.findings.${finding}`, {
             percent: CLEANING_GUIDELINE_FILL_PERCENT,
           })}

@@ -7,6 +7,7 @@ export function LitresField(fieldProps) {
   const {t} = useTranslation();
   return (
     <TextField
+      isOutlined
       keyboardType="decimal-pad"
       returnKeyType="done"
       maxLength={MAX_INPUT_LENGTH}

@@ -7,14 +7,11 @@ import {FormScrollView} from './FormScrollView';
 import {Column} from './Layout';
 import {SyncRefreshControl} from './SyncRefreshControl';
 
-function useIsInTabs() {
-  return useContext(BottomTabBarHeightContext) !== undefined;
-}
-
 /** The bottom padding that clears the raised tab button or the home indicator. */
 export function useBottomPadding() {
   const insets = useSafeAreaInsets();
-  return useIsInTabs()
+  const isInTabs = useContext(BottomTabBarHeightContext) !== undefined;
+  return isInTabs
     ? sizes.tabButtonOverhang + spacing.md
     : Math.max(insets.bottom, spacing.lg);
 }
@@ -36,7 +33,6 @@ export function Screen({
   children,
 }) {
   const insets = useSafeAreaInsets();
-  const isInTabs = useIsInTabs();
   const paddingBottom = useBottomPadding();
   return (
     <KeyboardAvoidingView
@@ -55,13 +51,7 @@ export function Screen({
         <Column isFlexible>{children}</Column>
       )}
       {footer && (
-        <Column
-          gap="md"
-          style={[
-            styles.footer,
-            !isInTabs && styles.footerBorder,
-            {paddingBottom},
-          ]}>
+        <Column gap="md" style={[styles.footer, {paddingBottom}]}>
           {footer}
         </Column>
       )}
@@ -85,7 +75,11 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingBottom: spacing.lg,
   },
-  footer: {paddingHorizontal: spacing.lg, paddingTop: spacing.md},
-  footerBorder: {borderTopWidth: 1, borderTopColor: colors.divider},
+  footer: {
+    paddingHorizontal: spacing.lg,
+    paddingTop: spacing.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.divider,
+  },
   toolbar: {paddingHorizontal: spacing.lg, paddingBottom: spacing.md},
 });

@@ -34,7 +34,7 @@ function useChipProps() {
       : {label, icon: CloudUploadIcon, tone: 'warning'};
   }
   if (!isOnline) {
-    return {label: t('sync.offline'), icon: WifiOffIcon};
+    return {label: t('sync.offline'), icon: WifiOffIcon, tone: 'warning'};
   }
   if (refreshError) {
     return {label: t('sync.refreshFailed'), icon: RefreshIcon, tone: 'warning'};

@@ -16,6 +16,7 @@ export function TextField({
   action,
   textVariant = 'field',
   multiline,
+  isOutlined,
   ...inputProps
 }) {
   const {fontFamily, fontSize, fontWeight} = useTheme().fonts[textVariant];
@@ -23,7 +24,12 @@ export function TextField({
   const [isFocused, setIsFocused] = useState(false);
   return (
     <FormField label={label} error={error} isFocused={isFocused}>
-      <View style={getControlStyle({isFocused, hasError: Boolean(error)})}>
+      <View
+        style={getControlStyle({
+          isOutlined,
+          isFocused,
+          hasError: Boolean(error),
+        })}>
         {Icon && <Icon size={20} color={colors.textMuted} />}
         <TextInput
           aria-label={label}

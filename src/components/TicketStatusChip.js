@@ -9,10 +9,9 @@ export function TicketStatusChip({ticket, hasWaitingTime}) {
   const {t} = useTranslation();
   const now = useNow();
   const status = isTicketStale(ticket, now) ? 'stale' : ticket.status;
-  const waitingTime =
-    hasWaitingTime &&
-    ticket.status === 'pending' &&
-    formatElapsedTime(ticket.createdAt, now);
+  const statusTime =
+    ticket.dischargedAt ?? ticket.reviewedAt ?? ticket.createdAt;
+  const waitingTime = hasWaitingTime && formatElapsedTime(statusTime, now);
   return (
     <StatusChip
       status={status}

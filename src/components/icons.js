@@ -1,4 +1,5 @@
 // Metro does not tree-shake, so each icon is imported from its own module.
+export {default as BellOffIcon} from 'lucide-react-native/icons/bell-off';
 export {default as CalendarIcon} from 'lucide-react-native/icons/calendar';
 export {default as CameraIcon} from 'lucide-react-native/icons/camera';
 export {default as CameraOffIcon} from 'lucide-react-native/icons/camera-off';

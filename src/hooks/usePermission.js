@@ -5,7 +5,7 @@ import {useIsScreenActive} from './useIsScreenActive';
 /**
  * Tracks a permission. `status` is null until it is known.
  *
- * @param {'camera' | 'location'} name
+ * @param {import('../services/types').PermissionName} name
  */
 export function usePermission(name, {shouldPrompt = false} = {}) {
   const {permissions} = useServices();

@@ -1,4 +1,5 @@
 import {useTranslation} from 'react-i18next';
+import {useSelector} from 'react-redux';
 import {
   ChartColumnIcon,
   ClipboardListIcon,
@@ -11,6 +12,7 @@ import {DischargeScreen} from '../screens/collection/DischargeScreen';
 import {RequestsScreen} from '../screens/collection/RequestsScreen';
 import {SummaryScreen} from '../screens/collection/SummaryScreen';
 import {useTrapSelection} from '../screens/collection/useTrapSelection';
+import {selectUnresolvedRejections} from '../store/selectors/tickets';
 import {RoleTabs} from './RoleTabs';
 import {useRejectionNotifications} from './useRejectionNotifications';
 
@@ -23,12 +25,16 @@ const TABS = {
 
 export function CrewTabs({navigation}) {
   const {t} = useTranslation();
+  const hasRejection = useSelector(
+    state => selectUnresolvedRejections(state).length > 0,
+  );
   const {startScan, overlay} = useTrapSelection();
   useRejectionNotifications(navigation);
   return (
     <>
       <RoleTabs
         tabs={TABS}
+        alertTabName={hasRejection ? 'Discharge' : undefined}
         scanButton={{
           label: t('nfc.scanTrapTag'),
           icon: NfcIcon,

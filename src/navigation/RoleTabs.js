@@ -9,14 +9,15 @@ const Tab = createBottomTabNavigator();
  * @param {object} props
  * @param {Record<string, {component: React.ComponentType, icon: React.ComponentType}>} props.tabs
  * @param {{label: string, icon: React.ComponentType, onPress: () => void}} props.scanButton
+ * @param {string} [props.alertTabName] The tab to mark with a red dot.
  */
-export function RoleTabs({tabs, scanButton}) {
+export function RoleTabs({tabs, ...tabBarProps}) {
   const renderTabBar = ({state, navigation}) => (
     <TabBar
       state={state}
       navigation={navigation}
       tabs={tabs}
-      scanButton={scanButton}
+      {...tabBarProps}
     />
   );
   return (

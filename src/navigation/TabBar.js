@@ -5,7 +5,7 @@ import {AppText} from '../components/AppText';
 import {Touchable} from '../components/Touchable';
 import {colors, radii, sizes, spacing} from '../theme';
 
-export function TabBar({state, navigation, tabs, scanButton}) {
+export function TabBar({state, navigation, tabs, scanButton, alertTabName}) {
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const ScanIcon = scanButton.icon;
@@ -19,9 +19,15 @@ export function TabBar({state, navigation, tabs, scanButton}) {
         key={key}
         role="tab"
         aria-selected={isSelected}
+        accessibilityHint={
+          name === alertTabName ? t('statuses.needs_attention') : undefined
+        }
         onPress={() => navigation.navigate(name)}
         style={styles.tab}>
-        <Icon size={24} color={color} />
+        <View>
+          <Icon size={24} color={color} />
+          {name === alertTabName && <View style={styles.alertDot} />}
+        </View>
         <AppText
           variant="label"
           color={color}
@@ -65,6 +71,15 @@ const styles = StyleSheet.create({
     gap: 2,
     paddingTop: spacing.xs,
     borderRadius: radii.field,
+  },
+  alertDot: {
+    position: 'absolute',
+    top: -2,
+    end: -6,
+    width: 10,
+    height: 10,
+    borderRadius: radii.full,
+    backgroundColor: colors.danger,
   },
   scanButtonRing: {
     marginTop: -sizes.tabButtonOverhang,

@@ -4,30 +4,34 @@ import {useTranslation} from 'react-i18next';
 import {useDispatch} from 'react-redux';
 import {useServices} from '../services/useServices';
 import {announceRejection} from '../store/slices/settings';
-import {subscribeToPush} from '../store/thunks/collection';
+import {subscribeToPush} from '../sync/rejections';
 import {showFailureToast} from '../utils/toasts';
 
 /** Notifies a crew of each rejected ticket, and opens Discharge when the notification is pressed. */
 export function useRejectionNotifications(navigation) {
   const {t} = useTranslation();
   const dispatch = useDispatch();
-  const {notifications} = useServices();
+  const {notifications, permissions} = useServices();
 
   useEffect(() => dispatch(subscribeToPush()), [dispatch]);
 
   useEffect(() => {
-    notifications.requestPermission();
+    permissions.requestPermission('notifications');
     return notifications.onNotificationPress(() =>
       navigation.navigate('Home', {screen: 'Discharge'}, {pop: true}),
     );
-  }, [navigation, notifications]);
+  }, [navigation, notifications, permissions]);
 
   useEffect(() => {
-    // The toast covers a phone on which notifications are turned off.
-    function showRejection({payload: {ticketId, ticketNumber, rejectReason}}) {
+    async function showRejection({
+      payload: {ticketId, ticketNumber, rejectReason},
+    }) {
       const title = t('discharge.rejectedTitle', {number: ticketNumber});
-      showFailureToast(title, rejectReason);
-      return notifications.showNotification({
+      if ((await permissions.checkPermission('notifications')) !== 'granted') {
+        showFailureToast(title, rejectReason);
+        return;
+      }
+      await notifications.showNotification({
         id: ticketId,
         title,
         body: rejectReason,
@@ -37,5 +41,5 @@ export function useRejectionNotifications(navigation) {
     return dispatch(
       addListener({actionCreator: announceRejection, effect: showRejection}),
     );
-  }, [dispatch, notifications, t]);
+  }, [dispatch, notifications, permissions, t]);
 }

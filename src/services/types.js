@@ -48,10 +48,11 @@
  * 'denied' can be requested again; 'blocked' can be granted only in Settings.
  *
  * @typedef {'granted' | 'denied' | 'blocked' | 'unavailable'} PermissionStatus
+ * @typedef {'camera' | 'location' | 'notifications'} PermissionName
  *
  * @typedef {object} PermissionService
- * @property {(name: 'camera' | 'location') => Promise<PermissionStatus>} checkPermission
- * @property {(name: 'camera' | 'location') => Promise<PermissionStatus>} requestPermission
+ * @property {(name: PermissionName) => Promise<PermissionStatus>} checkPermission
+ * @property {(name: PermissionName) => Promise<PermissionStatus>} requestPermission
  * @property {() => Promise<void>} openSettings
  */
 
@@ -116,7 +117,6 @@
 
 /**
  * @typedef {object} NotificationService
- * @property {() => Promise<void>} requestPermission
  * @property {(notification: {id: string, title: string, body: string, channelName: string}) => Promise<void>} showNotification
  * @property {(listener: (id: string) => void) => () => void} onNotificationPress
  * Also reports the press that launched the app.

@@ -32,3 +32,23 @@ export function announceCachedRejections() {
     }
   };
 }
+
+/** Refreshes on each ticket status change and returns a function that unsubscribes. */
+export function subscribeToPush() {
+  return (dispatch, getState, {client, services, sync}) => {
+    const pushService = services.createPushService(client);
+    const removeHandler = pushService.onMessage(message => {
+      if (message.type === 'ticket_rejected') {
+        dispatch(announceRejectionOnce(message));
+      }
+      sync.refreshData();
+    });
+    // Without push, the next refresh finds the rejection.
+    pushService.register().catch(() => {});
+
+    return () => {
+      removeHandler();
+      pushService.unregister();
+    };
+  };
+}

@@ -1,7 +1,10 @@
 import {createRetryingTask} from './retryingTask';
 
 beforeEach(() => jest.useFakeTimers({now: 0}));
-afterEach(() => jest.useRealTimers());
+afterEach(() => {
+  jest.useRealTimers();
+  jest.restoreAllMocks();
+});
 
 /** `runTimes` collects the start of each pass, in seconds. */
 function createRecordingTask(runPass) {

@@ -18,18 +18,18 @@ const NOW = Date.parse('2027-01-08T12:00');
 beforeEach(() => i18n.changeLanguage('en'));
 
 test.each([
-  ['2027-01-07T23:59', 'Yesterday, 23:59'],
-  ['2027-01-08T00:00', 'Today, 00:00'],
-  ['2027-01-09T00:00', 'Tomorrow, 00:00'],
-  ['2027-01-11T08:30', '11 Jan, 08:30'],
-  ['2026-01-11T08:30', '11 Jan 2026, 08:30'],
+  ['2027-01-07T23:59', 'Yesterday,\u00a023:59'],
+  ['2027-01-08T00:00', 'Today,\u00a000:00'],
+  ['2027-01-09T00:00', 'Tomorrow,\u00a000:00'],
+  ['2027-01-11T08:30', '11\u00a0Jan,\u00a008:30'],
+  ['2026-01-11T08:30', '11 Jan 2026,\u00a008:30'],
 ])('formatDayAndTime shows %s as "%s" on 8 January 2027', (time, expected) => {
   expect(formatDayAndTime(time, NOW)).toBe(expected);
 });
 
 test.each([
   ['2027-01-08T08:30', '08:30'],
-  ['2027-01-07T08:30', 'Yesterday, 08:30'],
+  ['2027-01-07T08:30', 'Yesterday,\u00a008:30'],
 ])('formatRecentTime shows %s as "%s" on 8 January', (time, expected) => {
   expect(formatRecentTime(time, NOW)).toBe(expected);
 });

@@ -10,7 +10,7 @@ import {
   TILE_SIZE,
 } from './viewport';
 
-const CLUSTER_RADIUS_PX = 56;
+const CLUSTER_RADIUS_PX = 64;
 
 function separateCoincidentPins(pins) {
   return getDistinctCoordinates(pins).map(({latitude, longitude}, index) => ({

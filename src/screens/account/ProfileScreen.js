@@ -34,6 +34,7 @@ import {signOut} from '../../store/thunks/session';
 import {colors, getTint, radii, sizes} from '../../theme';
 import {formatLitres} from '../../utils/format';
 import {LanguageSheet} from './LanguageSheet';
+import {NotificationsBanner} from './NotificationsBanner';
 import {RestartBanner} from './RestartBanner';
 
 function getInitials(name) {
@@ -101,6 +102,7 @@ export function ProfileScreen({navigation}) {
   const lastSyncText = useLastSyncText();
   const [isChoosingLanguage, setIsChoosingLanguage] = useState(false);
   const [isSigningOut, setIsSigningOut] = useState(false);
+  const isCrew = CREW_ROLES.includes(user.role);
   const hasQueue = user.role !== 'operator';
 
   return (
@@ -114,8 +116,9 @@ export function ProfileScreen({navigation}) {
       }>
       <RestartBanner />
       <IdentityCard user={user} />
-      {CREW_ROLES.includes(user.role) && <CrewSection user={user} />}
+      {isCrew && <CrewSection user={user} />}
       <SectionHeader title={t('profile.thisPhone')} />
+      {isCrew && <NotificationsBanner />}
       <ListCard>
         {hasQueue && (
           <ListRow

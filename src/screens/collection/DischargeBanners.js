@@ -3,7 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {Banner} from '../../components/Banner';
 import {OfflineBanner} from '../../components/OfflineBanner';
-import {selectRefusedCleaningCount} from '../../store/selectors/jobs';
+import {selectRefusedCleanings} from '../../store/selectors/jobs';
 import {selectRequests} from '../../store/selectors/requests';
 import {selectUnresolvedRejections} from '../../store/selectors/tickets';
 import {CrewSetupBanner} from './CrewSetupBanner';
@@ -13,7 +13,7 @@ export function DischargeBanners() {
   const {t} = useTranslation();
   const navigation = useNavigation();
   const rejections = useSelector(selectUnresolvedRejections);
-  const refusedCount = useSelector(selectRefusedCleaningCount);
+  const refusedCount = useSelector(selectRefusedCleanings).length;
   return (
     <>
       <OfflineBanner message={t('discharge.offlineMessage')} />

@@ -5,21 +5,21 @@ import {useDispatch, useSelector} from 'react-redux';
 import {CacheGate} from '../../components/CacheGate';
 import {ListCard} from '../../components/Card';
 import {ConfirmDialog} from '../../components/ConfirmDialog';
-import {EmptyState} from '../../components/EmptyState';
 import {FormField} from '../../components/FormField';
 import {TabHeader} from '../../components/Headers';
-import {TruckIcon} from '../../components/icons';
+import {Litres} from '../../components/Litres';
 import {OnlineButton} from '../../components/OnlineButton';
 import {Screen} from '../../components/Screen';
 import {SectionHeader} from '../../components/SectionHeader';
 import {SelectField} from '../../components/SelectField';
 import {SyncBadge} from '../../components/SyncBadge';
+import {TitleRow} from '../../components/TitleRow';
 import {useAsyncAction} from '../../hooks/useAsyncAction';
 import {useFormErrors} from '../../hooks/useFormErrors';
 import {useRecordId} from '../../hooks/useRecordId';
 import {
   selectLoadJobs,
-  selectRefusedCleaningCount,
+  selectRefusedCleanings,
   selectTanker,
   sumJobLitres,
 } from '../../store/selectors/jobs';
@@ -29,6 +29,7 @@ import {submitTicket} from '../../store/thunks/collection';
 import {showErrorToast} from '../../utils/toasts';
 import {CorrectVolumeDialog} from './CorrectVolumeDialog';
 import {DischargeBanners, UnfinishedRequestBanners} from './DischargeBanners';
+import {EmptyLoad} from './EmptyLoad';
 import {LoadCard} from './LoadCard';
 import {LoadJobRow} from './LoadJobRow';
 import {TicketListSection} from './TicketListSection';
@@ -50,7 +51,7 @@ export function DischargeScreen({navigation}) {
   const jobs = useSelector(selectLoadJobs);
   const plants = useSelector(selectPlants);
   const openTickets = useSelector(selectOpenTickets);
-  const refusedCount = useSelector(selectRefusedCleaningCount);
+  const refusedJobs = useSelector(selectRefusedCleanings);
   const {assignId, releaseId} = useRecordId();
   // Deselection is stored, so that a job which arrives later starts selected.
   const [deselectedIds, setDeselectedIds] = useState([]);
@@ -96,7 +97,7 @@ export function DischargeScreen({navigation}) {
       if (!validateForm()) {
         return;
       }
-      if (refusedCount > 0) {
+      if (refusedJobs.length > 0) {
         setIsConfirmingOmission(true);
       } else {
         await createTicket();
@@ -132,11 +133,7 @@ export function DischargeScreen({navigation}) {
           tickets={openTickets}
         />
         {jobs.length === 0 ? (
-          <EmptyState
-            icon={TruckIcon}
-            title={t('discharge.emptyTitle')}
-            message={t('discharge.emptyMessage')}
-          />
+          <EmptyLoad openTicket={openTickets[0]} />
         ) : (
           <>
             <FormField error={visibleErrors.jobs}>
@@ -190,12 +187,20 @@ export function DischargeScreen({navigation}) {
       )}
       {isConfirmingOmission && (
         <ConfirmDialog
-          title={t('discharge.refusedTitle', {count: refusedCount})}
+          title={t('discharge.refusedTitle', {count: refusedJobs.length})}
           message={t('discharge.refusedMessage')}
           confirmLabel={t('discharge.submitAnyway')}
           onConfirm={createTicket}
-          onDismiss={() => setIsConfirmingOmission(false)}
-        />
+          onDismiss={() => setIsConfirmingOmission(false)}>
+          {refusedJobs.map(job => (
+            <TitleRow
+              key={job.id}
+              title={job.entityName}
+              subtitle={job.trapLabel}
+              trailing={<Litres value={job.volumeL} />}
+            />
+          ))}
+        </ConfirmDialog>
       )}
     </Screen>
   );

@@ -4,7 +4,7 @@ import QRCode from 'react-native-qrcode-svg';
 import Svg, {Line} from 'react-native-svg';
 import {AppText} from '../../components/AppText';
 import {Column, Row} from '../../components/Layout';
-import {formatNumber} from '../../languages/i18n';
+import {formatNumber, i18n} from '../../languages/i18n';
 import {colors, radii, spacing} from '../../theme';
 import {formatLitres} from '../../utils/format';
 
@@ -13,14 +13,17 @@ function groupDigits(number) {
   return number.replace(/\B(?=(\d{3})+$)/g, '\u00a0');
 }
 
+export function listTicketDetails(ticket) {
+  return [
+    [i18n.t('ticket.declared'), formatLitres(ticket.declaredL)],
+    [i18n.t('ticket.jobs'), formatNumber(ticket.jobIds.length)],
+    [i18n.t('common.tanker'), ticket.tanker.plate],
+  ];
+}
+
 /** The white card that the crew shows at the gate. */
 export function TicketCodeCard({ticket}) {
   const {t} = useTranslation();
-  const details = [
-    [t('ticket.declared'), formatLitres(ticket.declaredL)],
-    [t('ticket.jobs'), formatNumber(ticket.jobIds.length)],
-    [t('common.tanker'), ticket.tanker.plate],
-  ];
   return (
     <Column gap="md" style={styles.card}>
       <View
@@ -50,7 +53,7 @@ export function TicketCodeCard({ticket}) {
         />
       </Svg>
       <Row isWrapping style={styles.details}>
-        {details.map(([label, value]) => (
+        {listTicketDetails(ticket).map(([label, value]) => (
           <Column key={label} accessible>
             <AppText variant="caption" color={colors.onWhiteMuted} isCentered>
               {label}

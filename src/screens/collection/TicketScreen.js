@@ -1,6 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {Banner} from '../../components/Banner';
+import {Button} from '../../components/Button';
+import {DetailList} from '../../components/DetailList';
 import {StackHeader} from '../../components/Headers';
 import {PlaceholderScreen} from '../../components/PlaceholderScreen';
 import {Screen} from '../../components/Screen';
@@ -8,7 +10,7 @@ import {ShareButton} from '../../components/ShareButton';
 import {TicketStatusChip} from '../../components/TicketStatusChip';
 import {selectTicket} from '../../store/selectors/tickets';
 import {NOT_FOUND_ERROR} from '../../utils/errors';
-import {TicketCodeCard} from './TicketCodeCard';
+import {listTicketDetails, TicketCodeCard} from './TicketCodeCard';
 import {TicketTimeline} from './TicketTimeline';
 
 export function TicketScreen({navigation, route}) {
@@ -22,8 +24,22 @@ export function TicketScreen({navigation, route}) {
     );
   }
 
+  const isRejected = ticket.status === 'rejected';
   const subtitle =
     ticket.status === 'pending' ? t('ticket.showAtGate') : ticket.plant.name;
+  const shareButton = (
+    <ShareButton
+      documentType="manifest"
+      recordId={ticket.id}
+      fileName={`manifest-${ticket.number}`}
+    />
+  );
+  const dischargeButton = (
+    <Button
+      label={t('ticket.openDischarge')}
+      onPress={() => navigation.popTo('Home', {screen: 'Discharge'})}
+    />
+  );
   return (
     <Screen
       isRefreshable
@@ -34,23 +50,21 @@ export function TicketScreen({navigation, route}) {
           trailing={<TicketStatusChip ticket={ticket} />}
         />
       }
-      footer={
-        <ShareButton
-          documentType="manifest"
-          recordId={ticket.id}
-          fileName={`manifest-${ticket.number}`}
-        />
-      }>
-      {ticket.status === 'rejected' && (
-        <Banner
-          tone="danger"
-          title={ticket.rejectReason}
-          message={t('ticket.resubmitAdvice')}
-          onPress={() => navigation.popTo('Home', {screen: 'Discharge'})}
-        />
+      footer={isRejected ? dischargeButton : shareButton}>
+      {isRejected ? (
+        <>
+          <Banner
+            tone="danger"
+            title={t('discharge.rejectedTitle', {number: ticket.number})}
+            message={`${ticket.rejectReason}\n${t('ticket.resubmitAdvice')}`}
+          />
+          <DetailList rows={listTicketDetails(ticket)} />
+        </>
+      ) : (
+        <TicketCodeCard ticket={ticket} />
       )}
-      <TicketCodeCard ticket={ticket} />
       <TicketTimeline ticket={ticket} />
+      {isRejected && shareButton}
     </Screen>
   );
 }

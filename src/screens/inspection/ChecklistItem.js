@@ -1,10 +1,8 @@
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {ListCard} from '../../components/Card';
-import {Chip} from '../../components/Chip';
 import {FindingCountChip} from '../../components/FindingCountChip';
 import {FormField} from '../../components/FormField';
-import {CheckIcon} from '../../components/icons';
 import {Row} from '../../components/Layout';
 import {ListRow} from '../../components/ListRow';
 import {StatusChip} from '../../components/StatusChip';
@@ -32,10 +30,9 @@ function ExpandedItem({title, item: {trap, answers}, onChange}) {
       }>
       <Row gap="sm">
         <Button
-          variant="secondary"
+          variant="neutral"
           isCompact
           isFlexible
-          icon={CheckIcon}
           label={t('inspection.allFine')}
           onPress={() => mergeAnswers(COMPLIANT_ANSWERS)}
         />
@@ -65,18 +62,35 @@ function ExpandedItem({title, item: {trap, answers}, onChange}) {
 
 function CollapsedItem({title, item: {answers, row}, onExpand}) {
   const {t} = useTranslation();
-  const summary = row
-    ? {
-        subtitle: t('inspection.fillLevelValue', {percent: row.fillPct}),
-        trailing: <FindingCountChip row={row} />,
+  if (row) {
+    return (
+      <ListRow
+        hasChevron
+        title={title}
+        subtitle={t('inspection.fillLevelValue', {percent: row.fillPct})}
+        trailing={<FindingCountChip row={row} />}
+        onPress={onExpand}
+      />
+    );
+  }
+  const label = t('inspection.check');
+  return (
+    <ListRow
+      title={title}
+      subtitle={
+        answers ? t('inspection.unfinished') : t('inspection.notChecked')
       }
-    : {
-        subtitle: answers
-          ? t('inspection.unfinished')
-          : t('inspection.notChecked'),
-        trailing: <Chip tone="primary" label={t('inspection.check')} />,
-      };
-  return <ListRow hasChevron title={title} onPress={onExpand} {...summary} />;
+      trailing={
+        <Button
+          variant="secondary"
+          isCompact
+          label={label}
+          aria-label={`${label}: ${title}`}
+          onPress={onExpand}
+        />
+      }
+    />
+  );
 }
 
 export function ChecklistItem({item, error, isExpanded, onExpand, onChange}) {

@@ -11,6 +11,7 @@ import {Keyboard, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {useSelector} from 'react-redux';
 import {Chip} from '../../components/Chip';
+import {GradientBackground} from '../../components/GradientBackground';
 import {IconButton} from '../../components/IconButton';
 import {
   LocateFixedIcon,
@@ -150,6 +151,11 @@ export function EntityMap() {
         onPinPress={handlePinPress}
         onMapPress={() => handlePinPress(null)}
         onGridClusterPress={zoomToCluster}
+      />
+      <GradientBackground
+        color={colors.black}
+        startOpacity={0.85}
+        endOffset={0.32}
       />
       <EntityToolbar
         filters={filters}

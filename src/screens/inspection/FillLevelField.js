@@ -31,6 +31,7 @@ export function FillLevelField({text = '', onChangeText}) {
           />
           <View style={styles.input}>
             <TextField
+              isOutlined
               aria-label={t('inspection.fillLevel')}
               textVariant="heading"
               unit={t('units.percentSymbol')}

@@ -29,6 +29,13 @@ import {InspectionRow} from './InspectionRow';
 
 const FOLLOW_UP_NOTICE_DAYS = 7;
 
+function getFollowUpTone(followUpDate, today) {
+  if (followUpDate === today) {
+    return 'warning';
+  }
+  return followUpDate < today ? 'danger' : 'neutral';
+}
+
 function DraftRow({context: {entity}, onPress}) {
   return (
     <ListRow
@@ -49,7 +56,7 @@ function FollowUpRow({followUp: {entity, inspection}, onPress}) {
       leading={
         <IconTile
           icon={CalendarIcon}
-          tone={inspection.followUpDate <= today ? 'warning' : 'neutral'}
+          tone={getFollowUpTone(inspection.followUpDate, today)}
         />
       }
       title={entity.name}

@@ -46,7 +46,7 @@ function StaleBanner({ticket}) {
   );
   return (
     isTicketStale(ticket, now) && (
-      <Banner tone="warning" title={title} message={t('review.staleMessage')} />
+      <Banner tone="danger" title={title} message={t('review.staleMessage')} />
     )
   );
 }

@@ -7,7 +7,7 @@ import {mapAppearance} from './mapAppearance';
 import {ClusterMarker, PinMarker, UnclusteredMarkers} from './MapMarkers';
 
 const ANIMATION_DURATION_MS = 400;
-const CLUSTER_RADIUS_PX = 48;
+const CLUSTER_RADIUS_PX = 64;
 const MAX_CLUSTER_ZOOM = 16;
 
 /** @param {React.ComponentProps<import('../types').MapService['ClusterMap']>} props */
@@ -54,6 +54,7 @@ export function ClusterMap({
           pin={pin}
           coordinate={coordinates[index]}
           isSelected={pin.id === selectedPinId}
+          cluster={pin.id !== selectedPinId}
           onPress={onPinPress}
         />
       )),

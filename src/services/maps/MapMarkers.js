@@ -1,3 +1,4 @@
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {Marker} from 'react-native-maps';
 
@@ -40,13 +41,14 @@ export function PinMarker({pin, coordinate, isSelected, onPress}) {
 }
 
 export function ClusterMarker({coordinate, count, onPress}) {
+  const {t} = useTranslation();
   return (
     <Marker
       coordinate={coordinate}
       anchor={CENTER_ANCHOR}
       zIndex={1}
       accessibilityRole="button"
-      accessibilityLabel={String(count)}
+      accessibilityLabel={t('entities.entityCount', {count})}
       stopPropagation
       onPress={onPress}>
       <ClusterBubble count={count} />
@@ -59,12 +61,14 @@ export function UnclusteredMarkers({
   userPosition,
   onGridClusterPress,
 }) {
+  const {t} = useTranslation();
   return (
     <>
       {userPosition && (
         <Marker
           coordinate={convertToCoordinate(userPosition)}
-          anchor={CENTER_ANCHOR}>
+          anchor={CENTER_ANCHOR}
+          accessibilityLabel={t('map.yourPosition')}>
           <PositionDot />
         </Marker>
       )}

@@ -34,10 +34,6 @@ export function createNotificationService() {
   notifee.onBackgroundEvent(handleEvent);
 
   return {
-    async requestPermission() {
-      await notifee.requestPermission();
-    },
-
     showNotification,
 
     onNotificationPress(listener) {

@@ -1,9 +1,11 @@
 import {Platform} from 'react-native';
 import {
   checkMultiple,
+  checkNotifications,
   openSettings,
   PERMISSIONS,
   requestMultiple,
+  requestNotifications,
 } from 'react-native-permissions';
 
 import {mergePermissionStatuses} from './permissionStatus';
@@ -25,10 +27,16 @@ const PERMISSIONS_BY_NAME = Platform.select({
 /** @type {import('../types').PermissionService} */
 export const permissionService = {
   checkPermission: name =>
-    checkMultiple(PERMISSIONS_BY_NAME[name]).then(mergePermissionStatuses),
+    name === 'notifications'
+      ? checkNotifications().then(({status}) => status)
+      : checkMultiple(PERMISSIONS_BY_NAME[name]).then(mergePermissionStatuses),
 
   requestPermission: name =>
-    requestMultiple(PERMISSIONS_BY_NAME[name]).then(mergePermissionStatuses),
+    name === 'notifications'
+      ? requestNotifications(['alert', 'sound']).then(({status}) => status)
+      : requestMultiple(PERMISSIONS_BY_NAME[name]).then(
+          mergePermissionStatuses,
+        ),
 
   openSettings: () => openSettings('application'),
 };

@@ -57,8 +57,8 @@ export const selectLoadJobs = createSelector(
     ),
 );
 
-/** The number of refused jobs whose waste may be in the tanker. */
-export function selectRefusedCleaningCount(state) {
-  return selectRefusedJobs(state).filter(job => job.status === 'cleaned')
-    .length;
-}
+/** The refused jobs whose waste may be in the tanker. */
+export const selectRefusedCleanings = createSelector(
+  [selectRefusedJobs],
+  jobs => jobs.filter(job => job.status === 'cleaned'),
+);

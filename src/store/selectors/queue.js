@@ -20,10 +20,10 @@ export function toLocalRecord(entry) {
 
 /** Returns the error that the user must see for an entry, or null. */
 export function getEntryError(entry) {
-  const isStuck =
+  const hasReachedErrorLimit =
     entry.status === 'waiting' &&
     entry.serverErrorCount >= MAX_BLOCKING_SERVER_ERROR_COUNT;
-  if (entry.status === 'failed' || isStuck) {
+  if (entry.status === 'failed' || hasReachedErrorLimit) {
     return entry.error;
   }
   return entry.photos.find(photo => photo.status === 'failed')?.error ?? null;

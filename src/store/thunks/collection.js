@@ -1,6 +1,5 @@
 import {v4 as createUuid} from 'uuid';
 import {sendTicket, sendVolumeCorrection} from '../../api/collection';
-import {announceRejectionOnce} from '../../sync/rejections';
 import {toApiTimestamp} from '../../utils/dates';
 import {AppError} from '../../utils/errors';
 import {selectQueueEntries} from '../selectors/queue';
@@ -127,25 +126,5 @@ export function submitTicket(ticket) {
     return dispatch(
       writeOnline(client => sendTicket(client, {...ticket, id}), cacheTicket),
     );
-  };
-}
-
-/** Refreshes on each ticket status change and returns a function that unsubscribes. */
-export function subscribeToPush() {
-  return (dispatch, getState, {client, services, sync}) => {
-    const pushService = services.createPushService(client);
-    const removeHandler = pushService.onMessage(message => {
-      if (message.type === 'ticket_rejected') {
-        dispatch(announceRejectionOnce(message));
-      }
-      sync.refreshData();
-    });
-    // Without push, the next refresh finds the rejection.
-    pushService.register().catch(() => {});
-
-    return () => {
-      removeHandler();
-      pushService.unregister();
-    };
   };
 }
