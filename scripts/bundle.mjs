@@ -14,7 +14,7 @@ const HERMESC_PATHS = {
   win32: 'win64-bin/hermesc.exe',
 };
 
-function runCommand(command, commandArguments) {
+function runProcess(command, commandArguments) {
   execFileSync(command, commandArguments, {
     cwd: ROOT_DIRECTORY,
     stdio: ['ignore', 'ignore', 'inherit'],
@@ -28,7 +28,7 @@ function buildBundle(platform) {
   rmSync(outputDirectory, {recursive: true, force: true});
   mkdirSync(outputDirectory, {recursive: true});
 
-  runCommand(process.execPath, [
+  runProcess(process.execPath, [
     'node_modules/react-native/cli.js',
     'bundle',
     '--entry-file=index.js',
@@ -48,7 +48,7 @@ function compileBytecode(bundlePath) {
     'node_modules/hermes-compiler/hermesc',
     HERMESC_PATHS[process.platform],
   );
-  runCommand(hermescPath, [
+  runProcess(hermescPath, [
     '-emit-binary',
     '-O',
     '-w',

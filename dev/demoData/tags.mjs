@@ -9,7 +9,7 @@ export function getTrapTagId(entity, trapIndex) {
 function listTrapTags(entity, description) {
   return entity.traps.map((trap, trapIndex) => ({
     tagId: getTrapTagId(entity, trapIndex),
-    kind: 'trap',
+
     label: `${entity.name}: ${trap.label}`,
     description,
   }));
@@ -23,7 +23,7 @@ export const DEMO_TAGS = [
   ...listTrapTags(FEATURED_ENTITIES.copperPot, 'No request'),
   ...TANKERS.filter(tanker => tanker.nfcTagId).map(tanker => ({
     tagId: tanker.nfcTagId,
-    kind: 'tanker',
+
     label: `Tanker ${tanker.plate}`,
     description: 'Tanker',
   })),

@@ -207,7 +207,7 @@ export const CREW_SCENES = [
   {
     username: DRIVER,
     hasRejection: true,
-    isWriting: true,
+    mutatesDatabase: true,
     captureScene: captureQueueStates,
   },
 ];

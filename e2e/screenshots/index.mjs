@@ -16,7 +16,7 @@ import {createPhoneDriver} from './phoneDriver.mjs';
  * @property {(controls: object) => void} [arrangeDevice]
  * @property {(server: object) => Promise<void>} [arrangeServer]
  * @property {boolean} [hasRejection] Waits for the announcement of a rejected ticket to pass.
- * @property {boolean} [isWriting] Changes what other scenes show, so it runs after them.
+ * @property {boolean} [mutatesDatabase] Changes what other scenes show, so it runs after them.
  */
 
 const OUTPUT_DIRECTORY = 'build/screenshots';
@@ -31,8 +31,8 @@ const VARIANTS = {
   arabic: {scenes: FILLED_SCENES, viewport: STANDARD_VIEWPORT, language: 'ar'},
   states: {
     scenes: [
-      ...STATE_SCENES.filter(scene => !scene.isWriting),
-      ...STATE_SCENES.filter(scene => scene.isWriting),
+      ...STATE_SCENES.filter(scene => !scene.mutatesDatabase),
+      ...STATE_SCENES.filter(scene => scene.mutatesDatabase),
     ],
     viewport: STANDARD_VIEWPORT,
     language: 'en',
@@ -81,8 +81,11 @@ async function runScene(
   }
 }
 
-const variantNames =
-  process.argv.length > 2 ? process.argv.slice(2) : Object.keys(VARIANTS);
+// The order of VARIANTS is kept, because "states" changes the database.
+const requestedNames = process.argv.slice(2);
+const variantNames = Object.keys(VARIANTS).filter(
+  name => requestedNames.length === 0 || requestedNames.includes(name),
+);
 const environment = await startEnvironment();
 try {
   await seedDemoData(environment.server);

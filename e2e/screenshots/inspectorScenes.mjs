@@ -100,7 +100,7 @@ export const INSPECTOR_SCENES = [
   },
   {
     username: INSPECTOR,
-    isWriting: true,
+    mutatesDatabase: true,
     arrangeServer: server => server.runSql('truncate entities cascade'),
     captureScene: phone => captureTabs(phone, ['Entities', 'Reports'], 'empty'),
   },

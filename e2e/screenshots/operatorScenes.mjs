@@ -106,7 +106,7 @@ export const OPERATOR_SCENES = [
   },
   {
     username: 'west.operator',
-    isWriting: true,
+    mutatesDatabase: true,
     arrangeServer: addEmptyPlant,
     captureScene: phone => captureTabs(phone, OPERATOR_TABS, 'empty'),
   },

@@ -1,3 +1,4 @@
+import {getMiddayTimeZone} from '../../test/utils/middayTimeZone.js';
 import {startTestServer} from '../../test/utils/testServer.mjs';
 import {launchChromium} from './chromium.mjs';
 import {serveStaticPreview} from './staticPreview.mjs';
@@ -6,8 +7,8 @@ const PHONE_VIEWPORT = {width: 390, height: 844};
 const ACTION_TIMEOUT_MS = 20_000;
 
 /** Starts a test server on an empty database, the built preview and Chromium. */
-export async function startEnvironment(serverOptions) {
-  const server = await startTestServer(serverOptions);
+export async function startEnvironment() {
+  const server = await startTestServer({timeZone: getMiddayTimeZone()});
   const browser = await launchChromium().catch(async error => {
     await server.stop();
     throw error;
@@ -15,10 +16,10 @@ export async function startEnvironment(serverOptions) {
   const preview = await serveStaticPreview(server.url);
   const errorMessages = [];
 
-  async function signIn(page, username, password = server.password) {
+  async function signIn(page, username) {
     const passwordField = page.getByLabel('Password', {exact: true});
     await page.getByLabel('User name').fill(username);
-    await passwordField.fill(password);
+    await passwordField.fill(server.password);
     await page.getByRole('button', {name: 'Sign in'}).click();
     await passwordField.waitFor({state: 'detached'});
   }
@@ -28,17 +29,13 @@ export async function startEnvironment(serverOptions) {
    *
    * @param {object} [options] Other options go to Playwright's `newContext`.
    * @param {string} [options.username] Signs in as this user through the form.
-   * @param {string} [options.password]
    * @param {(controls: object) => void} [options.arrangeDevice] Runs in the page before each launch.
    * @param {RegExp} [options.expectedError] Matches console errors that the test provokes.
-   * @param {string} [options.path] '/' opens the phone with the dev panel.
    */
   async function openPhone({
     username,
-    password,
     arrangeDevice,
     expectedError,
-    path = '/phone',
     ...contextOptions
   } = {}) {
     const context = await browser.newContext({
@@ -63,9 +60,9 @@ export async function startEnvironment(serverOptions) {
     }
 
     const page = await context.newPage();
-    await page.goto(path);
+    await page.goto('/phone');
     if (username) {
-      await signIn(page, username, password);
+      await signIn(page, username);
     }
     return page;
   }
@@ -85,5 +82,5 @@ export async function startEnvironment(serverOptions) {
     await server.stop();
   }
 
-  return {server, signIn, openPhone, closePhones, stop};
+  return {server, openPhone, closePhones, stop};
 }

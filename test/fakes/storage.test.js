@@ -18,10 +18,10 @@ test('rejects reading a value over 2 MB, as Android does', async () => {
 
 test('ignores a write from a killed app process', async () => {
   const fakes = createFakeServices();
-  const {services, kill} = startAppProcess(fakes);
+  const {services, killProcess} = startAppProcess(fakes);
   await services.storage.setItem('queue', 'before');
 
-  kill();
+  killProcess();
   services.storage.setItem('queue', 'after');
 
   await expect(fakes.services.storage.getItem('queue')).resolves.toBe('before');

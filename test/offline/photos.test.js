@@ -60,17 +60,30 @@ describe('3. Photos follow their record and delay nothing else', () => {
     expect(listStatuses(phone, POST_PHOTO)).toEqual([]);
   });
 
-  test('refreshes and sends another job while an upload is in progress', async () => {
+  async function startSlowUpload() {
     const phone = await startPhone(server, 'driver');
     phone.network.addFault({type: 'delay', ...POST_PHOTO, delayMs: 60_000});
     await cleanTrap(phone, 'Main kitchen');
     await waitForStatuses(phone, POST_PHOTO, ['pending']);
-    await server.admin.post('/requests/REQ-2/cancel');
+    return phone;
+  }
+
+  test('sends another job while an upload is in progress', async () => {
+    const phone = await startSlowUpload();
 
     await cleanTrap(phone, 'Dishwash area');
     await phone.dispatch(syncNow());
 
     expect(await listRowIds(server, 'trap_jobs')).toHaveLength(2);
+    expect(listStatuses(phone, POST_PHOTO)).toEqual(['pending']);
+  });
+
+  test('refreshes while an upload is in progress', async () => {
+    const phone = await startSlowUpload();
+    await server.admin.post('/requests/REQ-2/cancel');
+
+    await phone.dispatch(syncNow());
+
     expect(findTrap(phone, 'Bakehouse').request.status).toBe('cancelled');
     expect(listStatuses(phone, POST_PHOTO)).toEqual(['pending']);
   });

@@ -35,7 +35,7 @@ const SERVER_RECORDS_SQL = `
 const server = setUpFieldWorkServer();
 
 async function removeFaults(phone) {
-  phone.kill();
+  phone.killProcess();
   phone.setFailingKeys([]);
   phone.network.clearFaults();
   phone.network.setOffline(false);
@@ -118,7 +118,7 @@ async function checkSequence(sequence, totals) {
       totals[location] += 1;
     }
   } finally {
-    phone.kill();
+    phone.killProcess();
   }
 }
 

@@ -16,6 +16,22 @@ import {
 
 const server = setUpTestServer();
 
+test('offers Settings in Profile when notifications are blocked', async () => {
+  const {controls} = await renderApp({
+    server,
+    username: 'driver',
+    arrangeDevice: device =>
+      device.permissions.setStatus('notifications', 'blocked'),
+  });
+  await pressTab('Profile');
+
+  await pressButton('Turn on notifications in Settings');
+
+  expect(controls.externalApps.getOpenedLinks()).toMatchObject([
+    {type: 'appSettings'},
+  ]);
+});
+
 describe('Sign-in', () => {
   test('shows an error under each empty field', async () => {
     await renderApp({server});

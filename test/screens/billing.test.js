@@ -97,7 +97,7 @@ describe('Invoice', () => {
     await screen.findByText('Void');
 
     await pressButton('View ticket');
-    await pressButton('Correct');
+    await pressButton('Edit');
     await fillMeasurement('1200', 'C');
     await pressButton('Save correction');
     await pressButton('Billing');

@@ -8,11 +8,11 @@ import {
   createPendingTicket,
   fillField,
   fillMeasurement,
-  pressAndroidBack,
   pressButton,
   pressRadio,
   rejectTicket,
   renderApp,
+  sendSystemBack,
   setUpTestServer,
   startButtonAction,
   TAG_IDS,
@@ -229,11 +229,11 @@ describe('Reject dialog', () => {
     ).toBeOnTheScreen();
   });
 
-  test('stays open on Android Back when it holds typed text', async () => {
+  test('stays open on Back or the escape gesture when it holds typed text', async () => {
     await renderDialog();
     await fillField('Reason', 'Engine oil');
 
-    await pressAndroidBack();
+    await sendSystemBack(screen.getByLabelText('Reason'));
 
     expect(screen.getByLabelText('Reason')).toBeOnTheScreen();
   });

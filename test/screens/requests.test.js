@@ -1,14 +1,13 @@
-import {fireEventAsync, screen, waitFor} from '@testing-library/react-native';
-import {Platform} from 'react-native';
+import {screen, waitFor} from '@testing-library/react-native';
 import {
   buildFixtures,
   fillField,
   openCleaningForm,
-  pressAndroidBack,
   pressButton,
   pressTab,
   pullToRefresh,
   renderApp,
+  sendSystemBack,
   setAppState,
   setUpTestServer,
   startRequest,
@@ -64,7 +63,7 @@ describe('Requests', () => {
     expect(screen.getByText('Cedar Bakery')).toBeOnTheScreen();
   });
 
-  test('lists a cancelled request until its draft is discarded', async () => {
+  async function renderCancelledDraft() {
     const {restartApp} = await renderApp({server, username: 'driver'});
     await openCleaningForm('Cedar Bakery', 'Bakehouse');
     await fillField('Volume collected', '350');
@@ -72,10 +71,17 @@ describe('Requests', () => {
     await server.admin.post('/requests/REQ-2/cancel');
     await restartApp();
     await pressTab(/In progress/);
+    return screen.findByRole('button', {name: 'Cancelled'});
+  }
 
-    expect(
-      await screen.findByRole('button', {name: 'Cancelled'}),
-    ).toHaveTextContent(/Cedar Bakery.*Draft/);
+  test('lists a cancelled request that has a draft', async () => {
+    expect(await renderCancelledDraft()).toHaveTextContent(
+      /Cedar Bakery.*Draft/,
+    );
+  });
+
+  test('stops listing a cancelled request when its draft is discarded', async () => {
+    await renderCancelledDraft();
 
     await pressButton('Cedar Bakery');
     await pressButton('Bakehouse');
@@ -225,14 +231,9 @@ describe('Tag scan', () => {
   });
 
   test('closes its sheet and stays on the request after Android Back or the iOS escape gesture', async () => {
-    const goBack = Platform.select({
-      android: pressAndroidBack,
-      ios: () =>
-        fireEventAsync(screen.getByText(PROMPT), 'accessibilityEscape'),
-    });
     await startScan();
 
-    await goBack();
+    await sendSystemBack(screen.getByText(PROMPT));
 
     expect(screen.queryByText(PROMPT)).not.toBeOnTheScreen();
     expect(screen.getByText('Bakehouse')).toBeOnTheScreen();

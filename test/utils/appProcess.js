@@ -1,6 +1,6 @@
 /**
  * Returns `services` for one launch of the app on the phone `fakes`. After
- * `kill`, their storage and HTTP calls never settle, so code that was running
+ * `killProcess`, their storage and HTTP calls never settle, so code that was running
  * can change nothing that the next launch reads.
  *
  * The start and the end of each storage or HTTP call is one step.
@@ -14,7 +14,7 @@ export function startAppProcess({services, controls}) {
     reportExit = resolve;
   });
 
-  function kill() {
+  function killProcess() {
     isKilled = true;
     controls.network.dropConnections();
     reportExit();
@@ -23,7 +23,7 @@ export function startAppProcess({services, controls}) {
   /** Returns false when the process is killed before this step. */
   function takeStep() {
     if (remainingStepCount === 0 && !isKilled) {
-      kill();
+      killProcess();
     }
     remainingStepCount -= 1;
     return !isKilled;
@@ -61,7 +61,7 @@ export function startAppProcess({services, controls}) {
       photoFiles: {getPhotoUri, ...guardService(asyncPhotoFiles)},
     },
     exit,
-    kill,
+    killProcess,
     isKilled: () => isKilled,
     scheduleKill(stepCount) {
       remainingStepCount = stepCount;

@@ -14,14 +14,14 @@ import {SAFE_AREA_METRICS} from './systemEvents';
 let currentRender = null;
 
 /** Kills the process on unmount, which Testing Library also does after each test. */
-function AppProcess({services, kill}) {
+function AppProcess({services, killProcess}) {
   useLayoutEffect(
     () => () => {
-      kill();
+      killProcess();
       // A visible toast has a timer that unmounting does not clear.
       Toast.hide();
     },
-    [kill],
+    [killProcess],
   );
   return <App services={services} safeAreaMetrics={SAFE_AREA_METRICS} />;
 }

@@ -1,5 +1,5 @@
-import {act, screen} from '@testing-library/react-native';
-import {AppState, DeviceEventEmitter} from 'react-native';
+import {act, fireEventAsync, screen} from '@testing-library/react-native';
+import {AppState, DeviceEventEmitter, Platform} from 'react-native';
 
 export const SAFE_AREA_METRICS = {
   frame: {x: 0, y: 0, width: 390, height: 844},
@@ -26,8 +26,13 @@ export async function setAppState(state) {
   );
 }
 
-export async function pressAndroidBack() {
-  await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+/** Presses Android's Back button, or makes the iOS screen reader's escape gesture on `element`. */
+export async function sendSystemBack(element) {
+  if (Platform.OS === 'android') {
+    await act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+  } else {
+    await fireEventAsync(element, 'accessibilityEscape');
+  }
 }
 
 /**

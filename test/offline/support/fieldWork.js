@@ -60,14 +60,10 @@ export function findTrap(app, trapLabel) {
   return listTraps(app).find(({label}) => label === trapLabel);
 }
 
-export function draftCleaning(
-  app,
-  trapLabel,
-  {photoKinds = ['before', 'after'], ...values} = {},
-) {
+export function draftCleaning(app, trapLabel, values) {
   return fillDraft(app, openCleaningDraft(app, findTrap(app, trapLabel)), {
     values: {volumeText: '400', ackName: 'Mei Lin', ...values},
-    photos: photoKinds.map(kind => ({kind, ...createImage()})),
+    photos: ['before', 'after'].map(kind => ({kind, ...createImage()})),
   });
 }
 

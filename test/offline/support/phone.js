@@ -13,7 +13,7 @@ import {startAppProcess} from '../../utils/appProcess';
 
 const runningApps = new Set();
 
-afterEach(() => runningApps.forEach(app => app.kill()));
+afterEach(() => runningApps.forEach(app => app.killProcess()));
 
 /** One process of the app without React: the real store, queue and HTTP client. */
 function startApp(server, fakes) {
@@ -85,7 +85,7 @@ export function createPhone(
     hashPhotoFiles: photos => Promise.all(photos.map(hashPhotoFile)),
 
     startProcess() {
-      phone.app?.kill();
+      phone.app?.killProcess();
       const app = startApp(server, {
         services: {...services, storage},
         controls,
@@ -123,7 +123,7 @@ export function createPhone(
         }),
       );
     },
-    killAtWrite: key => phone.stallWrite(key).then(phone.kill),
+    killAtWrite: key => phone.stallWrite(key).then(phone.killProcess),
     setFailingKeys(keys) {
       phone.interceptWrites(key => {
         if (keys.includes(key)) {

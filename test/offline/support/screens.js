@@ -13,7 +13,7 @@ export async function renderArrangedApp(server, username, arrangePhone) {
   const phone = await startPhone(server, username, app);
   await arrangePhone?.(phone);
   await phone.flushKeys('queue', 'cache');
-  phone.kill();
+  phone.killProcess();
   await app.restartApp();
   await screen.findByText('Profile');
   return app;

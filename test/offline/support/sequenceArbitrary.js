@@ -33,9 +33,9 @@ function defineCommand(type, weight, parameters) {
   return {arbitrary, weight};
 }
 
-const username = fc.constantFrom(...USERNAMES);
+const usernameArbitrary = fc.constantFrom(...USERNAMES);
 
-const command = fc.oneof(
+const commandArbitrary = fc.oneof(
   defineCommand('saveRecord', 10, {
     targetIndex: fc.nat(7),
     isSkip: createRareArbitrary(fc.constant(true), false, 3),
@@ -56,7 +56,7 @@ const command = fc.oneof(
     count: fc.integer({min: 1, max: 8}),
   }),
   defineCommand('cancelRequest', 2),
-  defineCommand('switchUser', 3, {username}),
+  defineCommand('switchUser', 3, {username: usernameArbitrary}),
   defineCommand('revokeTokens', 1),
 );
 
@@ -65,6 +65,9 @@ const command = fc.oneof(
  * its writes to `failingKeys` fail.
  */
 export const sequenceArbitrary = fc.record(
-  {username, commands: fc.array(command, {maxLength: 30, size: 'max'})},
+  {
+    username: usernameArbitrary,
+    commands: fc.array(commandArbitrary, {maxLength: 30, size: 'max'}),
+  },
   {noNullPrototype: true},
 );

@@ -6,16 +6,16 @@ import {
   pressButton,
   pressTab,
 } from '../utils';
-import {cleanTrap, draftCleaning} from './support/fieldWork';
+import {cleanTrap, draftCleaning} from '../offline/support/fieldWork';
 import {
   listRowIds,
   listStatuses,
   POST_JOB,
   POST_TICKET,
   waitForStatuses,
-} from './support/queries';
-import {pressButtonTwice, renderArrangedApp} from './support/screens';
-import {setUpFieldWorkServer} from './support/server';
+} from '../offline/support/queries';
+import {pressButtonTwice, renderArrangedApp} from '../offline/support/screens';
+import {setUpFieldWorkServer} from '../offline/support/server';
 
 const server = setUpFieldWorkServer();
 

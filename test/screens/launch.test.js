@@ -8,11 +8,11 @@ import {
   saveCleaning,
   takePhoto,
 } from '../utils';
-import {cleanTrap} from './support/fieldWork';
-import {startPhone} from './support/phone';
-import {countReceivedPhotos} from './support/queries';
-import {renderArrangedApp, renderQueuedJob} from './support/screens';
-import {setUpFieldWorkServer} from './support/server';
+import {cleanTrap} from '../offline/support/fieldWork';
+import {startPhone} from '../offline/support/phone';
+import {countReceivedPhotos} from '../offline/support/queries';
+import {renderArrangedApp, renderQueuedJob} from '../offline/support/screens';
+import {setUpFieldWorkServer} from '../offline/support/server';
 
 const HOUR_MS = 60 * 60 * 1000;
 

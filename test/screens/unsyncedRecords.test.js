@@ -1,15 +1,15 @@
 import {screen, waitFor} from '@testing-library/react-native';
 import {pressButton, pressTab} from '../utils';
-import {cleanTrap} from './support/fieldWork';
+import {cleanTrap} from '../offline/support/fieldWork';
 import {
   countReceivedPhotos,
   listRowIds,
   POST_JOB,
   POST_PHOTO,
   revokeTokens,
-} from './support/queries';
-import {renderArrangedApp, renderQueuedJob} from './support/screens';
-import {setUpFieldWorkServer} from './support/server';
+} from '../offline/support/queries';
+import {renderArrangedApp, renderQueuedJob} from '../offline/support/screens';
+import {setUpFieldWorkServer} from '../offline/support/server';
 
 const server = setUpFieldWorkServer();
 
