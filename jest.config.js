@@ -50,5 +50,7 @@ module.exports = {
   // Each worker also runs a server. Jest's default on two cores is one worker,
   // and more than six could exceed PostgreSQL's default of 100 connections.
   maxWorkers: Math.min(6, Math.max(2, Math.floor(availableParallelism() / 2))),
+  globalSetup: '<rootDir>/test/jest/globalSetup.mjs',
+  globalTeardown: '<rootDir>/test/jest/globalTeardown.mjs',
   testTimeout: 60_000,
 };

@@ -76,8 +76,8 @@ export async function startServerProcess(environment) {
   return {
     url: `http://127.0.0.1:${port}`,
     exit,
-    async stop() {
-      killChild();
+    async stop(signal = 'SIGTERM') {
+      child.kill(signal);
       await exit;
     },
   };

@@ -1,4 +1,4 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {fireEvent, screen, waitFor} from '@testing-library/react-native';
 import moment from 'moment';
 import {
   createInspection,
@@ -148,6 +148,27 @@ describe('Reports', () => {
 
     expect(await screen.findByText('1 unsynced')).toBeOnTheScreen();
     expect(screen.queryByText('Follow-ups due')).not.toBeOnTheScreen();
+  });
+
+  test('loads reports older than the stored 25 at the end of the list', async () => {
+    await Promise.all(
+      Array.from({length: 26}, () => createInspection(server, 'Café Marina')),
+    );
+    const {controls} = await renderApp({server, username: 'inspector'});
+    await pressTab('Reports');
+    const heading = await screen.findByText('Submitted');
+
+    await waitFor(() => {
+      fireEvent(heading, 'endReached');
+      expect(
+        controls.network.getRequests({url: '/inspections'}),
+      ).toContainEqual(
+        expect.objectContaining({
+          status: 200,
+          params: expect.objectContaining({cursor: expect.any(String)}),
+        }),
+      );
+    });
   });
 
   test('shares a submitted report as a PDF', async () => {

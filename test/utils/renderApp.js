@@ -8,6 +8,9 @@ import {useLayoutEffect} from 'react';
 import {Toast} from 'toastify-react-native';
 import {createFakeServices} from '../../dev/fakes';
 import {App} from '../../src/App';
+import {createStore} from '../../src/store/createStore';
+import * as lifecycle from '../../src/store/thunks/lifecycle';
+import * as session from '../../src/store/thunks/session';
 import {startAppProcess} from './appProcess';
 import {SAFE_AREA_METRICS} from './systemEvents';
 
@@ -35,6 +38,13 @@ async function launchApp(fakes) {
   currentRender = await renderAsync(<AppProcess {...startAppProcess(fakes)} />);
 }
 
+async function storeSession(services, credentials) {
+  const store = createStore(services);
+  await store.dispatch(lifecycle.launchApp(store));
+  await store.dispatch(session.signIn(credentials));
+  store.dispatch(lifecycle.shutDownApp());
+}
+
 export async function submitSignInForm(user, {username, password}) {
   await user.paste(await screen.findByLabelText('User name'), username);
   await user.paste(screen.getByLabelText('Password'), password);
@@ -46,7 +56,7 @@ export async function submitSignInForm(user, {username, password}) {
  *
  * @param {object} options
  * @param {{url: string, password: string}} options.server
- * @param {string} [options.username] Signs in as this user through the form.
+ * @param {string} [options.username] Launches with this user's stored session. The returned `signIn` uses the form.
  * @param {(controls: object) => void} [options.arrangeDevice] Runs before the launch.
  */
 export async function renderApp({server, username, arrangeDevice}) {
@@ -60,10 +70,13 @@ export async function renderApp({server, username, arrangeDevice}) {
     );
   }
 
+  if (username) {
+    await storeSession(fakes.services, {username, password: server.password});
+  }
   arrangeDevice?.(fakes.controls);
   await launchApp(fakes);
   if (username) {
-    await signIn(username);
+    await screen.findAllByRole('tab');
   }
   return {...fakes, user, signIn, killApp, restartApp: () => launchApp(fakes)};
 }

@@ -1,17 +1,14 @@
-import {startTestServer} from './testServer.mjs';
+import {connectToServer} from './testServer.mjs';
 
-/**
- * Call at the top level of a test file. The file gets one server, and each test
- * starts from the default fixtures.
- *
- * @returns {Awaited<ReturnType<typeof startTestServer>>} Filled before the first test.
- */
-export function setUpTestServer(options) {
-  const server = {};
-  beforeAll(async () => {
-    Object.assign(server, await startTestServer(options));
-  });
+/** Returns the server that test/jest/globalSetup.mjs started for this worker. */
+export function connectToWorkerServer() {
+  const connections = JSON.parse(process.env.WORKER_SERVER_CONNECTIONS);
+  return connectToServer(connections[process.env.JEST_WORKER_ID - 1]);
+}
+
+/** Call at the top level of a test file. Each test starts from the default fixtures. */
+export function setUpTestServer() {
+  const server = connectToWorkerServer();
   beforeEach(() => server.loadFixtures());
-  afterAll(() => server.stop());
   return server;
 }

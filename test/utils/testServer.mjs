@@ -9,7 +9,6 @@ import {
   queryDatabase,
 } from '../../dev/backend/database.mjs';
 import {
-  LOCAL_TIME_ZONE,
   migrateDatabase,
   runServerScript,
   startServerProcess,
@@ -45,7 +44,9 @@ async function deleteRecords(databaseUrl) {
   }
 }
 
-function createServerActions({url, apiKey, databaseUrl}) {
+/** @param {{url: string, apiKey: string, databaseUrl: string, photoDirectory: string, timeZone: string}} connection */
+export function connectToServer(connection) {
+  const {url, apiKey, databaseUrl} = connection;
   const password = randomBytes(8).toString('hex');
   const admin = createHttpClient(`${url}/admin`, {'X-API-Key': apiKey});
 
@@ -67,6 +68,7 @@ function createServerActions({url, apiKey, databaseUrl}) {
   }
 
   return {
+    ...connection,
     password,
     admin,
     importRows,
@@ -78,7 +80,7 @@ function createServerActions({url, apiKey, databaseUrl}) {
 }
 
 /** Starts the real server on an empty database and photo directory. `stop` deletes both. */
-export async function startTestServer({timeZone = LOCAL_TIME_ZONE} = {}) {
+export async function startTestServer({timeZone}) {
   const databaseUrl = getDatabaseUrl(
     `trapline_test_${randomBytes(8).toString('hex')}`,
   );
@@ -101,13 +103,12 @@ export async function startTestServer({timeZone = LOCAL_TIME_ZONE} = {}) {
     await migrateDatabase(databaseUrl);
     const apiKey = await createApiKey(environment);
     const {url, stop} = await startServerProcess(environment);
+    const connection = {url, apiKey, databaseUrl, photoDirectory, timeZone};
+    // After SIGTERM the server would wait for the sockets of aborted calls.
     return {
-      url,
-      databaseUrl,
-      photoDirectory,
-      timeZone,
-      ...createServerActions({url, apiKey, databaseUrl}),
-      stop: () => stop().finally(deleteData),
+      ...connectToServer(connection),
+      connection,
+      stop: () => stop('SIGKILL').finally(deleteData),
     };
   } catch (error) {
     await deleteData();

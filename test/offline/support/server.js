@@ -1,5 +1,5 @@
 import {buildFixtures} from '../../utils/fixtures.mjs';
-import {startTestServer} from '../../utils/testServer.mjs';
+import {connectToWorkerServer} from '../../utils/setUpTestServer';
 
 // Each creation inserts its idempotency key first, so the lock waits for the
 // calls of a killed app that the server is still handling.
@@ -19,12 +19,9 @@ export async function resetFieldWork(server, requests) {
  * because importing them takes longer than most of these tests.
  */
 export function setUpFieldWorkServer() {
-  const server = {};
-  beforeAll(async () => {
-    Object.assign(server, await startTestServer());
-    await server.loadFixtures({requests: []});
-  });
+  const server = connectToWorkerServer();
+  beforeAll(() => server.loadFixtures({requests: []}));
   beforeEach(() => resetFieldWork(server, buildFixtures().requests));
-  afterAll(() => server.stop());
+
   return server;
 }

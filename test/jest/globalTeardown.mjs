@@ -1,0 +1,3 @@
+export default async function stopWorkerServers() {
+  await Promise.all(globalThis.workerServers.map(server => server.stop()));
+}
