@@ -1,5 +1,7 @@
 import {fetchPage, writeRecord} from './http';
 
+export const REPORT_PAGE_SIZE = 25;
+
 const REGISTRY_PAGE_SIZE = 2000;
 const REGISTRY_PAGE_TIMEOUT_MS = 60000;
 

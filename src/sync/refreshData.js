@@ -6,7 +6,7 @@ import {
   fetchTankerLoad,
   fetchTickets,
 } from '../api/collection';
-import {fetchLatestInspections} from '../api/inspection';
+import {fetchLatestInspections, REPORT_PAGE_SIZE} from '../api/inspection';
 import {ONLINE_DATA_TAGS, onlineApi} from '../api/onlineApi';
 import {beginRefresh, replaceCache} from '../store/slices/cache';
 import {getCurrentTime, setRefreshError} from '../store/slices/connection';
@@ -48,7 +48,10 @@ async function fetchSnapshot(client, user, now) {
   }
   if (user.role === 'inspector') {
     return {
-      inspections: await fetchLatestInspections(client, {inspectorId: user.id}),
+      inspections: await fetchLatestInspections(client, {
+        inspectorId: user.id,
+        limit: REPORT_PAGE_SIZE,
+      }),
     };
   }
   return {};

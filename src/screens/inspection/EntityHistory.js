@@ -2,7 +2,10 @@ import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSelector} from 'react-redux';
-import {useInspectionsQuery, useRequestsQuery} from '../../api/entityHistory';
+import {
+  useInspectionsQuery,
+  useRequestsQuery,
+} from '../../api/inspectorHistory';
 import {AppText} from '../../components/AppText';
 import {ListCard} from '../../components/Card';
 import {EmptyState} from '../../components/EmptyState';

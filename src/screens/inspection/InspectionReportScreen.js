@@ -1,6 +1,6 @@
 import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
-import {useInspectionQuery} from '../../api/entityHistory';
+import {useInspectionQuery} from '../../api/inspectorHistory';
 import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {StackHeader} from '../../components/Headers';

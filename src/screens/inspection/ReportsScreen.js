@@ -16,16 +16,13 @@ import {StatusChip} from '../../components/StatusChip';
 import {SyncBadge} from '../../components/SyncBadge';
 import {useLastSyncText} from '../../hooks/useLastSyncText';
 import {useNow, useToday} from '../../hooks/useNow';
-import {formatNumber} from '../../languages/i18n';
 import {selectInspectionDraftContexts} from '../../store/selectors/drafts';
-import {
-  selectFollowUps,
-  selectOwnInspections,
-} from '../../store/selectors/inspections';
+import {selectFollowUps} from '../../store/selectors/inspections';
 import {addDays} from '../../utils/dates';
 import {formatDayAndTime, joinDetails} from '../../utils/format';
 import {describeFollowUp} from './describeFollowUp';
 import {InspectionRow} from './InspectionRow';
+import {useOwnReports} from './useOwnReports';
 
 const FOLLOW_UP_NOTICE_DAYS = 7;
 
@@ -77,7 +74,7 @@ export function ReportsScreen({navigation}) {
   const followUps = useSelector(selectFollowUps).filter(
     ({inspection}) => inspection.followUpDate <= lastDueDate,
   );
-  const inspections = useSelector(selectOwnInspections);
+  const {reports, fetchOlderReports} = useOwnReports();
 
   const sections = [
     {
@@ -102,7 +99,7 @@ export function ReportsScreen({navigation}) {
     },
     {
       key: 'submitted',
-      items: inspections,
+      items: reports,
       renderItem: inspection => (
         <InspectionRow
           inspection={inspection}
@@ -115,7 +112,6 @@ export function ReportsScreen({navigation}) {
     ...section,
     isGrouped: true,
     title: t(`reports.sections.${section.key}`),
-    detail: formatNumber(section.items.length),
   }));
 
   return (
@@ -130,6 +126,7 @@ export function ReportsScreen({navigation}) {
       }>
       <GroupedList
         sections={sections}
+        onEndReached={fetchOlderReports}
         placeholder={
           <CacheGate>
             <EmptyState
