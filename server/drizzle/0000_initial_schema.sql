@@ -323,6 +323,7 @@ CREATE INDEX "request_traps_trap_index" ON "request_traps" USING btree ("trap_id
 CREATE INDEX "requests_driver_index" ON "requests" USING btree ("driver_id","closed_at");--> statement-breakpoint
 CREATE INDEX "requests_driver_status_index" ON "requests" USING btree ("driver_id","status");--> statement-breakpoint
 CREATE INDEX "requests_scheduled_at_index" ON "requests" USING btree ("scheduled_at","id");--> statement-breakpoint
+CREATE INDEX "requests_unpadded_reference_index" ON "requests" USING btree (ltrim("external_reference", '0'));--> statement-breakpoint
 CREATE INDEX "requests_entity_index" ON "requests" USING btree ("entity_id","scheduled_at");--> statement-breakpoint
 CREATE INDEX "ticket_jobs_job_index" ON "ticket_jobs" USING btree ("job_id");--> statement-breakpoint
 CREATE UNIQUE INDEX "ticket_jobs_active_job_unique" ON "ticket_jobs" USING btree ("job_id") WHERE "ticket_jobs"."released_at" is null;--> statement-breakpoint

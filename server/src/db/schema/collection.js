@@ -60,6 +60,10 @@ export const requests = pgTable(
     index('requests_driver_index').on(table.driverId, table.closedAt),
     index('requests_driver_status_index').on(table.driverId, table.status),
     index('requests_scheduled_at_index').on(table.scheduledAt, table.id),
+    // Imports match references with or without leading zeros.
+    index('requests_unpadded_reference_index').on(
+      sql`ltrim(${table.externalReference}, '0')`,
+    ),
     index('requests_entity_index').on(table.entityId, table.scheduledAt),
     check(
       'requests_closed_at_matches_status',

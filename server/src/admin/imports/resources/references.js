@@ -3,6 +3,7 @@ import {foldCase} from '../cells/text.js';
 import {indexBy} from '../collections.js';
 import {CellError} from '../errors.js';
 import {removeLeadingZeros} from '../keys.js';
+import {matchAny} from '../queries.js';
 
 /** Returns a function that gets a record by `field` or throws for `column`. */
 function createLookup(records, {recordName, field, column}) {
@@ -32,9 +33,25 @@ export async function loadCompanyLookup(tx) {
   });
 }
 
-export async function loadEntityLookup(tx) {
+function findEntityReferences(tx, condition) {
   const {id, licenceNo, active} = entities;
-  return createLookup(await tx.select({id, licenceNo, active}).from(entities), {
+  return tx.select({id, licenceNo, active}).from(entities).where(condition);
+}
+
+/** Finds the entities that `rows` name. When a licenceNo has no exact match it returns all, for the lookup's looser comparisons. */
+export async function findNamedEntities(tx, rows) {
+  const licenceNos = [...new Set(rows.map(({values}) => values.licenceNo))];
+  const matches = await findEntityReferences(
+    tx,
+    matchAny(entities.licenceNo, licenceNos),
+  );
+  return matches.length === licenceNos.length
+    ? matches
+    : findEntityReferences(tx);
+}
+
+export function createEntityLookup(records) {
+  return createLookup(records, {
     recordName: 'entity',
     field: 'licenceNo',
     column: 'licenceNo',

@@ -10,9 +10,12 @@ import {isSameValue, LABEL} from '../columnTypes.js';
 import {CellError} from '../errors.js';
 import {insertRecords, matchAny} from '../queries.js';
 
-export async function loadTrapContext(tx) {
+export async function loadTrapContext(tx, entityIds) {
   const {id, entityId, label, active} = traps;
-  const allTraps = await tx.select({id, entityId, label, active}).from(traps);
+  const entityTraps = await tx
+    .select({id, entityId, label, active})
+    .from(traps)
+    .where(matchAny(entityId, entityIds));
   const refusals = await tx
     .select({
       requestId: refusedTrapJobs.requestId,
@@ -28,7 +31,7 @@ export async function loadTrapContext(tx) {
       ),
     );
   return {
-    trapsByEntityId: groupBy(allTraps, trap => trap.entityId),
+    trapsByEntityId: groupBy(entityTraps, trap => trap.entityId),
     refusalsByRequestId: groupBy(refusals, refusal => refusal.requestId),
   };
 }

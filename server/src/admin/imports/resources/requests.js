@@ -18,7 +18,7 @@ import {
 } from '../columnTypes.js';
 import {CellError} from '../errors.js';
 import {matchAny} from '../queries.js';
-import {loadEntityLookup} from './references.js';
+import {createEntityLookup, findNamedEntities} from './references.js';
 import {
   assertServiceable,
   hasNewTraps,
@@ -65,14 +65,18 @@ async function lockRequests(tx, rows) {
 }
 
 async function loadContext(tx, rows, {now}) {
+  const namedEntities = await findNamedEntities(tx, rows);
   return {
     storedRecords: await lockRequests(tx, rows),
-    getEntity: await loadEntityLookup(tx),
+    getEntity: createEntityLookup(namedEntities),
     userByUsername: indexBy(
       await tx.select().from(users),
       user => user.username,
     ),
-    ...(await loadTrapContext(tx)),
+    ...(await loadTrapContext(
+      tx,
+      namedEntities.map(entity => entity.id),
+    )),
     now,
   };
 }

@@ -11,7 +11,7 @@ import {
   TAG_ID,
 } from '../columnTypes.js';
 import {getSourceField} from '../queries.js';
-import {loadEntityLookup} from './references.js';
+import {createEntityLookup, findNamedEntities} from './references.js';
 import {
   buildTagFields,
   indexRecordsByTag,
@@ -26,7 +26,7 @@ async function loadContext(tx, rows, {timeZone}) {
       .select({...getTableColumns(traps), licenceNo: entities.licenceNo})
       .from(traps)
       .innerJoin(entities, eq(entities.id, traps.entityId)),
-    getEntity: await loadEntityLookup(tx),
+    getEntity: createEntityLookup(await findNamedEntities(tx, rows)),
     timeZone,
   };
 }
