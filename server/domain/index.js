@@ -1,3 +1,4 @@
+export * from './checklist.js';
 export * from './discrepancy.js';
 export * from './distance.js';
 export * from './enums.js';

@@ -1,7 +1,5 @@
 import {isBlank} from './text.js';
 
-export const CLEANING_GUIDELINE_FILL_PERCENT = 25;
-
 /**
  * Validates the rules that span an inspection's fields.
  *

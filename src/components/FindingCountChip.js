@@ -1,5 +1,5 @@
+import {listFindings} from '@trapline/domain';
 import {useTranslation} from 'react-i18next';
-import {listFindings} from '../utils/checklist';
 import {Chip} from './Chip';
 
 export function FindingCountChip({row}) {

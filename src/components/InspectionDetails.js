@@ -1,7 +1,10 @@
-import {CLEANING_GUIDELINE_FILL_PERCENT} from '@trapline/domain';
+import {
+  CLEANING_GUIDELINE_FILL_PERCENT,
+  isOverFillGuideline,
+  listFindings,
+} from '@trapline/domain';
 import {useTranslation} from 'react-i18next';
 import {toneColors} from '../theme';
-import {isOverFillGuideline, listFindings} from '../utils/checklist';
 import {formatDate, formatTime, joinDetails} from '../utils/format';
 import {AppText} from './AppText';
 import {Card, ListCard} from './Card';

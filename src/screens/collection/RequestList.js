@@ -2,12 +2,12 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {CacheGate} from '../../components/CacheGate';
 import {EmptyState} from '../../components/EmptyState';
+import {GroupedList} from '../../components/GroupedList';
 import {
   ClipboardCheckIcon,
   DropletsIcon,
   InboxIcon,
 } from '../../components/icons';
-import {GroupedList} from '../../components/GroupedList';
 import {useToday} from '../../hooks/useNow';
 import {selectRequestsByTab} from '../../store/selectors/requests';
 import {groupBy} from '../../utils/collections';

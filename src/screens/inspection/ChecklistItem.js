@@ -1,3 +1,4 @@
+import {CHECKLIST_QUESTIONS, COMPLIANT_ANSWERS} from '@trapline/domain';
 import {useTranslation} from 'react-i18next';
 import {Button} from '../../components/Button';
 import {ListCard} from '../../components/Card';
@@ -7,7 +8,6 @@ import {Row} from '../../components/Layout';
 import {ListRow} from '../../components/ListRow';
 import {StatusChip} from '../../components/StatusChip';
 import {useNow} from '../../hooks/useNow';
-import {CHECKLIST_QUESTIONS, COMPLIANT_ANSWERS} from '../../utils/checklist';
 import {formatTrapSummary} from '../../utils/format';
 import {FillLevelField} from './FillLevelField';
 import {getTrapSchedule} from './trapSchedule';

@@ -1,4 +1,7 @@
-import {CLEANING_GUIDELINE_FILL_PERCENT} from '@trapline/domain';
+import {
+  CLEANING_GUIDELINE_FILL_PERCENT,
+  isOverFillGuideline,
+} from '@trapline/domain';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {AppText} from '../../components/AppText';
@@ -8,7 +11,6 @@ import {MinusIcon, PlusIcon} from '../../components/icons';
 import {Column, Row} from '../../components/Layout';
 import {TextField} from '../../components/TextField';
 import {formatNumber} from '../../languages/i18n';
-import {isOverFillGuideline} from '../../utils/checklist';
 import {parseFillPercent} from './inspectionForm';
 
 const STEP_PERCENT = 5;

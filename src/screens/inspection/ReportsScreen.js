@@ -2,6 +2,7 @@ import {useTranslation} from 'react-i18next';
 import {useSelector} from 'react-redux';
 import {CacheGate} from '../../components/CacheGate';
 import {EmptyState} from '../../components/EmptyState';
+import {GroupedList} from '../../components/GroupedList';
 import {TabHeader} from '../../components/Headers';
 import {
   CalendarIcon,
@@ -11,7 +12,6 @@ import {
 import {IconTile} from '../../components/IconTile';
 import {ListRow} from '../../components/ListRow';
 import {Screen} from '../../components/Screen';
-import {GroupedList} from '../../components/GroupedList';
 import {StatusChip} from '../../components/StatusChip';
 import {SyncBadge} from '../../components/SyncBadge';
 import {useLastSyncText} from '../../hooks/useLastSyncText';

@@ -1,10 +1,10 @@
+import {COMPLIANT_ANSWERS} from '@trapline/domain';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {AppText} from '../../components/AppText';
 import {Column, Row} from '../../components/Layout';
 import {Touchable} from '../../components/Touchable';
 import {colors, getTint, radii, sizes, toneColors} from '../../theme';
-import {COMPLIANT_ANSWERS} from '../../utils/checklist';
 
 export function YesNoQuestion({question, value, onChange}) {
   const {t} = useTranslation();

@@ -1,7 +1,10 @@
-import {normalizeDigits, validateInspection} from '@trapline/domain';
+import {
+  CHECKLIST_QUESTIONS,
+  normalizeDigits,
+  validateInspection,
+} from '@trapline/domain';
 import {v4 as createUuid} from 'uuid';
 import {i18n} from '../../languages/i18n';
-import {CHECKLIST_QUESTIONS} from '../../utils/checklist';
 import {uniqueById} from '../../utils/collections';
 
 const UNREGISTERED_TRAP_KEY = 'unregistered';

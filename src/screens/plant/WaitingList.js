@@ -2,9 +2,9 @@ import {useTranslation} from 'react-i18next';
 import {useTicketsQuery} from '../../api/plant';
 import {EmptyState} from '../../components/EmptyState';
 import {ErrorBanner} from '../../components/ErrorBanner';
+import {GroupedList} from '../../components/GroupedList';
 import {TruckIcon} from '../../components/icons';
 import {LoadPlaceholder} from '../../components/LoadPlaceholder';
-import {GroupedList} from '../../components/GroupedList';
 import {TicketCard} from './TicketCard';
 import {usePollingOptions} from './usePollingOptions';
 

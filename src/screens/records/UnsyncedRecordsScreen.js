@@ -4,10 +4,10 @@ import {Banner} from '../../components/Banner';
 import {Button} from '../../components/Button';
 import {EmptyState} from '../../components/EmptyState';
 import {ErrorBanner} from '../../components/ErrorBanner';
+import {GroupedList} from '../../components/GroupedList';
 import {StackHeader} from '../../components/Headers';
 import {CloudCheckIcon, RefreshIcon, WifiOffIcon} from '../../components/icons';
 import {Screen} from '../../components/Screen';
-import {GroupedList} from '../../components/GroupedList';
 import {useLastSyncText} from '../../hooks/useLastSyncText';
 import {useSyncNow} from '../../hooks/useSyncNow';
 import {

@@ -1,4 +1,8 @@
-import {CLEANING_GUIDELINE_FILL_PERCENT} from '@trapline/domain';
+import {
+  CLEANING_GUIDELINE_FILL_PERCENT,
+  COMPLIANT_ANSWERS,
+  isOverFillGuideline,
+} from '@trapline/domain';
 import {html} from 'htm/react';
 import {
   EntityParty,
@@ -19,13 +23,13 @@ const RESULTS = {
 
 const CHECKLIST_FOOTNOTE = `Findings are in bold red. The usual guideline is to clean a trap from a fill level of ${CLEANING_GUIDELINE_FILL_PERCENT}%.`;
 
-function defineBooleanColumn(title, key, expectedValue) {
+function defineBooleanColumn(title, key) {
   return {
     title,
     width: 92,
     getCell: row => ({
       text: row[key] ? 'Yes' : 'No',
-      className: row[key] === expectedValue ? '' : 'finding',
+      className: row[key] === COMPLIANT_ANSWERS[key] ? '' : 'finding',
     }),
   };
 }
@@ -38,18 +42,18 @@ const CHECKLIST_COLUMNS = [
       className: 'strong',
     }),
   },
-  defineBooleanColumn('Accessible', 'accessible', true),
-  defineBooleanColumn('Lid intact', 'lidOk', true),
+  defineBooleanColumn('Accessible', 'accessible'),
+  defineBooleanColumn('Lid intact', 'lidOk'),
   {
     title: 'Fill level',
     width: 92,
     getCell: ({fillPct}) => ({
       text: `${fillPct}%`,
-      className: fillPct < CLEANING_GUIDELINE_FILL_PERCENT ? '' : 'finding',
+      className: isOverFillGuideline(fillPct) ? 'finding' : '',
     }),
   },
-  defineBooleanColumn('Odour', 'odour', false),
-  defineBooleanColumn('Records kept', 'recordsKept', true),
+  defineBooleanColumn('Odour', 'odour'),
+  defineBooleanColumn('Records kept', 'recordsKept'),
 ];
 
 function PhotoSection({photos}) {

@@ -1,4 +1,5 @@
-import {listFindings} from './checklist';
+import {listFindings} from '@trapline/domain';
+import {expect, test} from 'vitest';
 
 const COMPLIANT_ROW = {
   accessible: true,

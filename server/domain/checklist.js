@@ -1,4 +1,4 @@
-import {CLEANING_GUIDELINE_FILL_PERCENT} from '@trapline/domain';
+export const CLEANING_GUIDELINE_FILL_PERCENT = 25;
 
 /** The yes/no questions of a checklist row, each with the answer that is not a finding. */
 export const COMPLIANT_ANSWERS = {
