@@ -8,8 +8,12 @@ export function sumJobLitres(jobs) {
   return sumLitres(jobs.map(job => job.volumeL ?? 0));
 }
 
-function listQueuedJobs(entries, status) {
+// A job that the back office accepted is in the cache, under another request,
+// while its entry is still queued.
+function listQueuedJobs(entries, cachedJobs, status) {
+  const cachedIds = new Set(cachedJobs.map(job => job.id));
   return entries
+    .filter(entry => !cachedIds.has(entry.id))
     .filter(entry => entry.type === 'trapJob' && entry.status === status)
     .map(toLocalRecord);
 }
@@ -24,7 +28,10 @@ export const selectJobs = createSelector(
   [state => state.cache.jobs, selectQueueEntries],
   (cachedJobs, entries) => {
     const jobsByTrap = new Map();
-    for (const job of [...cachedJobs, ...listQueuedJobs(entries, 'waiting')]) {
+    for (const job of [
+      ...cachedJobs,
+      ...listQueuedJobs(entries, cachedJobs, 'waiting'),
+    ]) {
       const key = `${job.requestId}:${job.trapId}`;
       const earlierJob = jobsByTrap.get(key);
       if (
@@ -39,8 +46,9 @@ export const selectJobs = createSelector(
 );
 
 /** The queued jobs that the server refused. They count in no total. */
-export const selectRefusedJobs = createSelector([selectQueueEntries], entries =>
-  listQueuedJobs(entries, 'failed'),
+export const selectRefusedJobs = createSelector(
+  [state => state.cache.jobs, selectQueueEntries],
+  (cachedJobs, entries) => listQueuedJobs(entries, cachedJobs, 'failed'),
 );
 
 export function selectTanker(state) {
