@@ -16,7 +16,7 @@ export function TitleRow({overline, title, subtitle, trailing, style}) {
             {overline}
           </AppText>
         )}
-        <AppText variant="rowTitle" numberOfLines={2}>
+        <AppText variant="rowTitle" numberOfLines={3}>
           {title}
         </AppText>
         {Boolean(subtitle) && (

@@ -7,9 +7,9 @@ import {groupBy} from '../../utils/collections';
 
 // The clustering library indexes every marker on the JavaScript thread, so it
 // gets at most this many. More are aggregated by grid cell here.
-export const MAX_PIN_COUNT = 500;
+const MAX_PIN_COUNT = 500;
 
-const GRID_COLUMN_COUNT = 6;
+const MAX_GRID_COLUMN_COUNT = 4;
 const STREET_LEVEL_DELTA = 0.008;
 // The search field and the controls cover the top and bottom of the map.
 const FIT_PADDING_RATIOS = {lat: 1.8, lng: 1.2};
@@ -42,7 +42,7 @@ function filterVisibleItems(
 // latitude, so panning does not change the cell boundaries.
 function aggregateByCell(items, region) {
   const cellWidth =
-    2 ** Math.ceil(Math.log2(region.longitudeDelta / GRID_COLUMN_COUNT));
+    2 ** Math.ceil(Math.log2(region.longitudeDelta / MAX_GRID_COLUMN_COUNT));
   const cellHeight =
     cellWidth * Math.cos((Math.trunc(region.latitude) * Math.PI) / 180);
   const itemsByCell = groupBy(
