@@ -1,5 +1,5 @@
 /** The catalogue of API error codes, with the HTTP status of each. */
-export const STATUS_BY_ERROR_CODE = {
+const STATUS_BY_ERROR_CODE = {
   invalid_request: 400,
 
   invalid_credentials: 401,

@@ -6,7 +6,7 @@ import {
 } from '../store/slices/settings';
 
 /** Announces a rejected ticket unless a push or a refresh has already done so. */
-export function announceRejectionOnce({ticketId, ticketNumber, rejectReason}) {
+function announceRejectionOnce({ticketId, ticketNumber, rejectReason}) {
   return (dispatch, getState) => {
     const userId = selectUserId(getState());
     if (!selectIsRejectionAnnounced(getState(), {userId, ticketId})) {

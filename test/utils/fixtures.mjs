@@ -87,7 +87,7 @@ const TARIFFS = [
   {grade: 'C', validFrom: '2020-01-01', ratePerM3: '200.00', currency: 'AED'},
 ];
 
-export function getPastTimestamp(dayCount) {
+function getPastTimestamp(dayCount) {
   return new Date(Date.now() - dayCount * DAY_MS).toISOString();
 }
 

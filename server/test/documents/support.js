@@ -32,7 +32,7 @@ function readPage(page) {
 }
 
 /** Gets a PDF as `actor`. In each `text`, a run of white space is one space. */
-export async function getDocument(actor, path) {
+async function getDocument(actor, path) {
   const pdf = await getRecord(actor, path);
   const pages = await mapPages(pdf, readPage);
   return {

@@ -53,7 +53,7 @@ export async function serveApp(config) {
 }
 
 /** Serves the app on a new database and photo directory. `close` removes both. */
-export async function createTestApp() {
+async function createTestApp() {
   const database = await createTestDatabase();
   const config = {
     databaseUrl: database.databaseUrl,

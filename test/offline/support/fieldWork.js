@@ -98,7 +98,7 @@ export async function cleanTrap(app, trapLabel, values) {
   return draft;
 }
 
-export function draftInspection(app, entityName) {
+function draftInspection(app, entityName) {
   const entityItem = app
     .select(selectEntityItems)
     .find(({entity}) => entity.name === entityName);
