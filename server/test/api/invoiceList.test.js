@@ -2,7 +2,7 @@ import {describe, expect, test} from 'vitest';
 import {invoices} from '../../src/db/schema/index.js';
 import {createOperator} from '../support/actors.js';
 import {setUpTestApp} from '../support/app.js';
-import {updateRow} from '../support/factories.js';
+import {insertTariff, updateRow} from '../support/factories.js';
 import {
   arrangeInvoice,
   getRecord,
@@ -13,6 +13,7 @@ import {
 
 const testApp = await setUpTestApp();
 const {db} = testApp;
+await insertTariff(db, {grade: 'B', ratePerM3: '150.00'});
 
 describe('GET /invoices', async () => {
   const operator = await createOperator(testApp);
