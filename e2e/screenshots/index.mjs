@@ -6,6 +6,7 @@ import {startEnvironment} from '../utils/environment.mjs';
 import {CREW_SCENES} from './crewScenes.mjs';
 import {FILLED_SCENES} from './filledScenes.mjs';
 import {INSPECTOR_SCENES} from './inspectorScenes.mjs';
+import {OFFICE_SCENES} from './officeScenes.mjs';
 import {OPERATOR_SCENES} from './operatorScenes.mjs';
 import {createPhoneDriver} from './phoneDriver.mjs';
 
@@ -22,7 +23,12 @@ import {createPhoneDriver} from './phoneDriver.mjs';
 const OUTPUT_DIRECTORY = 'build/screenshots';
 const STANDARD_VIEWPORT = {width: 390, height: 844};
 const SMALL_VIEWPORT = {width: 320, height: 640};
-const STATE_SCENES = [...CREW_SCENES, ...OPERATOR_SCENES, ...INSPECTOR_SCENES];
+const STATE_SCENES = [
+  ...CREW_SCENES,
+  ...OPERATOR_SCENES,
+  ...OFFICE_SCENES,
+  ...INSPECTOR_SCENES,
+];
 
 const VARIANTS = {
   filled: {scenes: FILLED_SCENES, viewport: STANDARD_VIEWPORT, language: 'en'},
