@@ -78,9 +78,14 @@ export async function createDatabaseIfAbsent(databaseUrl) {
   }
 }
 
+// "with (force)" fails for a non-superuser while an autovacuum worker is connected.
 export async function dropDatabase(databaseUrl) {
-  const identifier = pg.escapeIdentifier(getDatabaseName(databaseUrl));
+  const name = getDatabaseName(databaseUrl);
   await queryMaintenanceDatabase(
-    `drop database if exists ${identifier} with (force)`,
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+    [name],
+  );
+  await queryMaintenanceDatabase(
+    `drop database if exists ${pg.escapeIdentifier(name)}`,
   );
 }

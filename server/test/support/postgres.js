@@ -16,16 +16,21 @@ export function getDatabaseUrl(databaseName) {
 
 // The database that DATABASE_URL names may not exist yet, so statements run in
 // the maintenance database.
-export async function runMaintenanceStatement(statement) {
+export async function runMaintenanceStatement(statement, values) {
   const client = new pg.Client(getDatabaseUrl('postgres'));
   try {
     await client.connect();
-    await client.query(statement);
+    await client.query(statement, values);
   } finally {
     await client.end();
   }
 }
 
-export function dropDatabase(databaseName) {
-  return runMaintenanceStatement(`drop database ${databaseName} with (force)`);
+// "with (force)" fails for a non-superuser while an autovacuum worker is connected.
+export async function dropDatabase(databaseName) {
+  await runMaintenanceStatement(
+    'select pg_terminate_backend(pid) from pg_stat_activity where datname = $1 and usename = current_user',
+    [databaseName],
+  );
+  await runMaintenanceStatement(`drop database ${databaseName}`);
 }
